@@ -1,0 +1,2 @@
+def seed_credit() -> None:
+    """Sample credit."""

@@ -1,0 +1,2 @@
+def seed_dealers() -> None:
+    """Sample dealers."""

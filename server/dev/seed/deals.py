@@ -1,0 +1,2 @@
+def seed_deals() -> None:
+    """Sample deals."""

@@ -1,0 +1,2 @@
+def seed_listings() -> None:
+    """Sample listings."""

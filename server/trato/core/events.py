@@ -1,0 +1,53 @@
+"""Live events. An event names what changed and never who changed it."""
+
+import asyncio
+import logging
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import get_channel_layer
+from django.conf import settings
+from django.db import transaction
+from redis import RedisError
+
+logger = logging.getLogger(__name__)
+
+OPERATORS_TOPIC = "operators"
+DEALERS_TOPIC = "dealers"
+
+
+def get_listing_topic(listing_id: UUID) -> str:
+    return f"listing.{listing_id}"
+
+
+def get_user_topic(user_id: UUID) -> str:
+    return f"user.{user_id}"
+
+
+def get_partner_topic(partner_id: UUID) -> str:
+    return f"partner.{partner_id}"
+
+
+def publish_event(*, topics: Iterable[str], resource: str, **payload: Any) -> None:
+    """Tell the subscribers of `topics`, after commit, that `resource` changed.
+
+    `resource` is the first segment of the app's query keys; the app refetches those queries.
+    Delivery is best effort, because clients also refetch whenever they reconnect.
+    """
+    message = {"type": "forward.event", "event": {"resource": resource, **payload}}
+    unique_topics = set(topics)
+    transaction.on_commit(lambda: _send_to_topics(unique_topics, message))
+
+
+@async_to_sync
+async def _send_to_topics(topics: set[str], message: dict[str, Any]) -> None:
+    channel_layer = get_channel_layer()
+    assert channel_layer is not None
+    try:
+        async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
+            for topic in topics:
+                await channel_layer.group_send(topic, message)
+    except (OSError, RedisError) as error:
+        logger.warning("Live event dropped: %s", type(error).__name__)

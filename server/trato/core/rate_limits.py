@@ -1,0 +1,35 @@
+from datetime import UTC, datetime
+
+from django.conf import settings
+from django.db.models import F
+from django.utils import timezone
+from django.utils.crypto import salted_hmac
+from rest_framework.exceptions import Throttled
+from rest_framework.request import Request
+from rest_framework.throttling import BaseThrottle
+
+from trato.core.models import RateLimitCounter
+
+
+def enforce_rate_limit(*, scope: str, subject: object) -> None:
+    """Count one request, or raise 429 when `subject` has used up `settings.RATE_LIMITS[scope]`.
+
+    Call it outside a transaction: a rollback would undo the count.
+    """
+    max_count, window_seconds = settings.RATE_LIMITS[scope]
+    now = int(timezone.now().timestamp())
+    window_end = (now // window_seconds + 1) * window_seconds
+    key = salted_hmac(scope, f"{subject}:{window_end}", algorithm="sha256").hexdigest()
+
+    counter = RateLimitCounter(key=key, expires_at=datetime.fromtimestamp(window_end, UTC))
+    RateLimitCounter.objects.bulk_create([counter], ignore_conflicts=True)
+    updated_count = RateLimitCounter.objects.filter(key=key, request_count__lt=max_count).update(
+        request_count=F("request_count") + 1
+    )
+    if not updated_count:
+        raise Throttled(wait=window_end - now)
+
+
+def get_client_address(request: Request) -> str:
+    """Read X-Forwarded-For only as far as TRUSTED_PROXY_COUNT allows."""
+    return str(BaseThrottle().get_ident(request))

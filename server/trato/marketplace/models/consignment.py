@@ -1,0 +1,44 @@
+from django.db import models
+from django.db.models import Q
+
+from trato.accounts.models import User
+from trato.core.models import BaseModel
+from trato.marketplace.models.listing import Listing
+
+
+class Consignment(BaseModel):
+    class Status(models.TextChoices):
+        REQUESTED = "requested"
+        APPROVED = "approved"
+        REJECTED = "rejected"
+        CANCELLED = "cancelled"
+        SOLD = "sold"
+
+    listing = models.ForeignKey(Listing, models.PROTECT, related_name="consignments")
+    status = models.CharField(max_length=16, choices=Status, default=Status.REQUESTED)
+    operator_note = models.CharField(max_length=500, blank=True)
+    showroom_position = models.IntegerField(default=0)
+    sale_price = models.PositiveBigIntegerField(null=True)
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(
+                fields=["listing"],
+                condition=Q(status__in=["requested", "approved"]),
+                name="consignment_one_open_per_listing",
+            ),
+        )
+        indexes = (models.Index(fields=["status", "created_at", "id"], name="consignment_queue"),)
+
+
+OPEN_CONSIGNMENT_STATUSES = (Consignment.Status.REQUESTED, Consignment.Status.APPROVED)
+
+
+class Inquiry(BaseModel):
+    """A buyer's message about a showroom vehicle. The seller never sees it."""
+
+    listing = models.ForeignKey(Listing, models.PROTECT, related_name="inquiries")
+    author = models.ForeignKey(User, models.PROTECT, related_name="inquiries")
+    message = models.CharField(max_length=500)
+    answer = models.CharField(max_length=500, blank=True)
+    answered_at = models.DateTimeField(null=True)

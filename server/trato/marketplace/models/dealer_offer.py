@@ -1,0 +1,34 @@
+from django.db import models
+from django.db.models import Q
+
+from trato.accounts.models import Partner, User
+from trato.core.models import BaseModel
+from trato.marketplace.models.listing import Listing
+
+
+class DealerOffer(BaseModel):
+    class Status(models.TextChoices):
+        OPEN = "open"
+        CHOSEN = "chosen"
+        EXPIRED = "expired"
+
+    listing = models.ForeignKey(Listing, models.PROTECT, related_name="dealer_offers")
+    partner = models.ForeignKey(
+        Partner, models.PROTECT, db_index=False, related_name="dealer_offers"
+    )
+    author = models.ForeignKey(User, models.PROTECT, related_name="dealer_offers")
+    amount = models.PositiveBigIntegerField()
+    valid_until = models.DateField(help_text="The last valid day, in Bogotá.")
+    status = models.CharField(max_length=16, choices=Status, default=Status.OPEN)
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(
+                fields=["listing", "partner"],
+                condition=Q(status="open"),
+                name="dealer_offer_one_open_per_partner",
+            ),
+        )
+        indexes = (
+            models.Index(fields=["partner", "created_at", "id"], name="dealer_offer_by_partner"),
+        )

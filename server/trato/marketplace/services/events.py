@@ -1,0 +1,29 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from trato.core.events import get_listing_topic, get_user_topic, publish_event
+from trato.marketplace.models import Listing
+
+
+def publish_listing_change(listing: Listing) -> None:
+    """Send the listing's public bid state to its viewers, and refresh the seller's lists."""
+    publish_event(
+        topics=[get_listing_topic(listing.id)],
+        resource="listings",
+        id=str(listing.id),
+        changes={
+            "status": str(listing.status),
+            "asking_price": listing.asking_price,
+            "is_in_showroom": listing.is_in_showroom,
+            "top_bid_amount": listing.top_bid_amount,
+            "bid_count": listing.bid_count,
+            "min_bid_amount": listing.min_bid_amount,
+            "max_bid_amount": listing.max_bid_amount,
+        },
+    )
+    publish_event(topics=[get_user_topic(listing.seller_id)], resource="my-listings")
+
+
+def publish_bid_change(listing: Listing, bidder_ids: Iterable[UUID]) -> None:
+    user_ids = [listing.seller_id, *bidder_ids]
+    publish_event(topics=map(get_user_topic, user_ids), resource="bids")
