@@ -1,8 +1,23 @@
 import pytest
+from django.apps import apps
+from django.core.management import call_command
 from rest_framework.test import APIClient
 
 from dev.fakes import InMemoryNotificationService
 from trato.accounts.tokens import create_token
+from trato.catalog.starter.loader import load_starter_catalog
+
+
+@pytest.fixture(scope="session")
+def django_db_setup(django_db_setup, django_db_blocker):
+    """Start without migrated rows, as every test that follows a transactional test does."""
+    with django_db_blocker.unblock():
+        call_command("flush", interactive=False)
+
+
+@pytest.fixture
+def starter_catalog(db):
+    load_starter_catalog(apps)
 
 
 @pytest.fixture(autouse=True)

@@ -42,6 +42,7 @@ class City(models.Model):
     code = models.CharField(max_length=5, unique=True)
     name = models.CharField(max_length=80)
     department = models.CharField(max_length=80)
+    rank = models.PositiveSmallIntegerField(null=True, help_text="Order among the main cities.")
     is_other = models.BooleanField(default=False)
 
 

@@ -1,9 +1,44 @@
+from typing import Any
+
 from rest_framework import serializers
 
-from trato.catalog.models import City
+from trato.catalog.fields import MAX_CATALOG_ID
+from trato.catalog.models import City, Make, RegulatoryRate, VehicleModel, VehicleType
+
+
+class MakeQuerySerializer(serializers.Serializer[Any]):
+    vehicle_type = serializers.ChoiceField(VehicleType.choices, required=False)
+
+
+class VehicleModelQuerySerializer(MakeQuerySerializer):
+    make_id = serializers.IntegerField(min_value=1, max_value=MAX_CATALOG_ID)
+
+
+class CityQuerySerializer(serializers.Serializer[Any]):
+    search = serializers.CharField(max_length=80, allow_blank=True, default="")
+
+
+class MakeSerializer(serializers.ModelSerializer[Make]):
+    class Meta:
+        model = Make
+        fields = ("id", "name", "is_other")
+
+
+class VehicleModelSerializer(serializers.ModelSerializer[VehicleModel]):
+    class Meta:
+        model = VehicleModel
+        fields = ("id", "name", "vehicle_type", "first_year", "last_year", "is_other")
 
 
 class CitySerializer(serializers.ModelSerializer[City]):
     class Meta:
         model = City
         fields = ("id", "name", "department")
+
+
+class RegulatoryRateSerializer(serializers.ModelSerializer[RegulatoryRate]):
+    value = serializers.FloatField()
+
+    class Meta:
+        model = RegulatoryRate
+        fields = ("kind", "value", "effective_date", "source")

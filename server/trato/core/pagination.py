@@ -66,6 +66,18 @@ class KeysetPagination(BasePagination):
         return [{"name": "cursor", "in": "query", "required": False, "schema": {"type": "string"}}]
 
 
+class SinglePagePagination(KeysetPagination):
+    """Returns a short, bounded list whole, in the envelope of every other list."""
+
+    def paginate_queryset(
+        self, queryset: Any, request: Request, view: APIView | None = None
+    ) -> list[Any]:
+        return list(queryset)
+
+    def get_schema_operation_parameters(self, view: APIView) -> list[dict[str, Any]]:
+        return []
+
+
 def _encode_cursor(row: Any, key_names: Sequence[str]) -> str:
     columns = row if isinstance(row, dict) else vars(row)
     return urlsafe_base64_encode(json.dumps([str(columns[name]) for name in key_names]).encode())

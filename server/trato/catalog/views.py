@@ -1,0 +1,52 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.generics import ListAPIView
+from rest_framework.permissions import AllowAny
+
+from trato.catalog import selectors, serializers
+from trato.core.pagination import SinglePagePagination
+from trato.core.requests import parse_query
+
+
+class PublicCatalogView(ListAPIView[Any]):
+    authentication_classes = ()
+    permission_classes = (AllowAny,)
+    pagination_class = SinglePagePagination
+    filter_backends = ()
+
+
+@extend_schema(parameters=[serializers.MakeQuerySerializer])
+class MakeListView(PublicCatalogView):
+    serializer_class = serializers.MakeSerializer
+
+    def get_queryset(self) -> Any:
+        return selectors.list_makes(**parse_query(serializers.MakeQuerySerializer, self.request))
+
+
+@extend_schema(parameters=[serializers.VehicleModelQuerySerializer])
+class VehicleModelListView(PublicCatalogView):
+    serializer_class = serializers.VehicleModelSerializer
+
+    def get_queryset(self) -> Any:
+        query = parse_query(serializers.VehicleModelQuerySerializer, self.request)
+        return selectors.list_vehicle_models(**query)
+
+
+@extend_schema(parameters=[serializers.CityQuerySerializer])
+class CityListView(PublicCatalogView):
+    """At most 50 cities, main ones first. With no match, each department's "other" entry."""
+
+    serializer_class = serializers.CitySerializer
+
+    def get_queryset(self) -> Any:
+        return selectors.search_cities(**parse_query(serializers.CityQuerySerializer, self.request))
+
+
+class CurrentRateListView(PublicCatalogView):
+    """The regulatory rates in force today."""
+
+    serializer_class = serializers.RegulatoryRateSerializer
+
+    def get_queryset(self) -> Any:
+        return selectors.list_current_rates()
