@@ -1,0 +1,52 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.shortcuts import get_object_or_404
+
+from trato.accounts.models import User
+from trato.marketplace.models import Consignment, Introduction, Listing
+from trato.marketplace.models.listing import FOR_SALE_STATUSES
+
+# The statuses of the `listing_plate_unique` constraint.
+PLATE_RESERVING_STATUSES = (*FOR_SALE_STATUSES, Listing.Status.OFFER_ACCEPTED)
+
+
+@dataclass(frozen=True)
+class PlateAvailability:
+    is_available: bool
+    own_listing_id: UUID | None
+
+
+def list_own_listings(seller: User) -> QuerySet[Listing]:
+    """Deleted listings are left out. One that the operator took down stays, with its reason."""
+    introductions = Introduction.objects.filter(listing=OuterRef("id")).order_by("-created_at")
+    consignments = Consignment.objects.filter(listing=OuterRef("id")).order_by("-created_at")
+    return (
+        Listing.objects.filter(seller=seller)
+        .exclude(status=Listing.Status.WITHDRAWN, takedown_reason="")
+        .select_related("model__make", "city")
+        .annotate(
+            introduction_id=Subquery(introductions.values("id")[:1]),
+            introduction_status=Subquery(introductions.values("status")[:1]),
+            consignment_status=Subquery(consignments.values("status")[:1]),
+        )
+        .order_by("-created_at")
+    )
+
+
+def get_own_listing(seller: User, listing_id: UUID) -> Listing:
+    return get_object_or_404(list_own_listings(seller), id=listing_id)
+
+
+def get_plate_availability(*, seller: User, plate: str) -> PlateAvailability:
+    """A draft reserves no plate, but its own seller is led back to it."""
+    listings = Listing.objects.filter(
+        Q(status__in=PLATE_RESERVING_STATUSES) | Q(status=Listing.Status.DRAFT, seller=seller),
+        plate=plate,
+    )
+    rows = list(listings.values_list("id", "seller_id"))
+    return PlateAvailability(
+        is_available=all(seller_id == seller.id for _, seller_id in rows),
+        own_listing_id=next((id_ for id_, seller_id in rows if seller_id == seller.id), None),
+    )
