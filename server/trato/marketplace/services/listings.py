@@ -20,7 +20,6 @@ from trato.marketplace.public_text import validate_public_text
 from trato.marketplace.selectors.own_listings import get_plate_availability
 from trato.marketplace.services.closing import cancel_open_consignment, end_open_offers
 from trato.marketplace.services.events import publish_listing_change
-from trato.marketplace.services.favourites import notify_price_drop
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.photos import set_listing_photos
 
@@ -60,7 +59,6 @@ def update_listing(
     lock_user(seller)
     listing = lock_listing(listing_id, seller=seller)
     is_draft = listing.status == Listing.Status.DRAFT
-    previous_price = listing.asking_price
     if not is_draft:
         _validate_published_edit(listing, fields)
         if any(getattr(listing, name) != fields[name] for name in MATERIAL_FIELD_NAMES):
@@ -70,8 +68,6 @@ def update_listing(
     set_listing_photos(listing, photo_ids)
     if is_draft and listing.asking_price is not None:
         _publish_draft(listing)
-    if previous_price is not None and fields["asking_price"] < previous_price:
-        notify_price_drop(listing, previous_price=previous_price)
     if listing.dealer_offers_enabled:
         publish_event(topics=[DEALERS_TOPIC], resource="dealer-offers")
     publish_listing_change(listing)
