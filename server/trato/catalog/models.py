@@ -33,7 +33,11 @@ class VehicleModel(models.Model):
 
     @property
     def full_name(self) -> str:
-        return self.make.name if self.is_other else f"{self.make.name} {self.name}"
+        return format_model_name(self.make.name, self.name, self.is_other)
+
+
+def format_model_name(make_name: str, model_name: str, is_other: bool) -> str:
+    return make_name if is_other else f"{make_name} {model_name}"
 
 
 class City(models.Model):

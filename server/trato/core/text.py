@@ -13,8 +13,12 @@ class LocalizedText:
         return (self.en if language == "en" else self.es).format(**parameters)
 
 
+def format_thousands(number: int) -> str:
+    return f"{number:,}".replace(",", ".")
+
+
 def format_pesos(amount: int) -> str:
-    return f"$ {amount:,}".replace(",", ".")
+    return f"$ {format_thousands(amount)}"
 
 
 def normalize_search_text(text: str) -> str:

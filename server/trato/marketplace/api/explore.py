@@ -1,5 +1,67 @@
-from rest_framework.views import APIView
+from typing import Any
+
+import django_filters
+from django import forms
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema_field
+from rest_framework.generics import ListAPIView
+
+from trato.accounts.authentication import get_optional_user
+from trato.catalog.fields import MAX_CATALOG_ID
+from trato.catalog.models import VehicleType
+from trato.core.fields import MAX_MONEY_AMOUNT
+from trato.marketplace.api.listing_cards import ListingCardSerializer
+from trato.marketplace.models import Listing
+from trato.marketplace.models.explore_indexes import SORT_COLUMNS
+from trato.marketplace.selectors.public_listings import list_card_rows
+from trato.marketplace.selectors.search import build_search_condition
+
+MAX_YEAR_FILTER = 9999
+MAX_SEARCH_LENGTH = 80
+ORDERINGS = [prefix + column for column in SORT_COLUMNS for prefix in ("", "-")]
 
 
-class ExploreView(APIView):
-    """GET /listings."""
+class WholeNumberFormField(forms.IntegerField):
+    """Accepts digits only. Django's own field reads "150.000" as 150."""
+
+    def to_python(self, value: Any) -> int | None:
+        if value and not value.isdecimal():
+            raise forms.ValidationError(self.error_messages["invalid"], code="invalid")
+        return super().to_python(value)
+
+
+@extend_schema_field(int)
+class WholeNumberFilter(django_filters.Filter):  # type: ignore[misc]
+    field_class = WholeNumberFormField
+
+
+class ExploreFilterSet(django_filters.FilterSet):  # type: ignore[misc]
+    make_id = WholeNumberFilter(max_value=MAX_CATALOG_ID)
+    model_id = WholeNumberFilter(max_value=MAX_CATALOG_ID)
+    city_id = WholeNumberFilter(max_value=MAX_CATALOG_ID)
+    year_min = WholeNumberFilter("year", "gte", max_value=MAX_YEAR_FILTER)
+    year_max = WholeNumberFilter("year", "lte", max_value=MAX_YEAR_FILTER)
+    price_min = WholeNumberFilter("asking_price", "gte", max_value=MAX_MONEY_AMOUNT)
+    price_max = WholeNumberFilter("asking_price", "lte", max_value=MAX_MONEY_AMOUNT)
+    vehicle_type = django_filters.ChoiceFilter(choices=VehicleType.choices)
+    search = django_filters.CharFilter(method="apply_search", max_length=MAX_SEARCH_LENGTH)
+    ordering = django_filters.ChoiceFilter(
+        method="apply_ordering", choices=[(ordering, ordering) for ordering in ORDERINGS]
+    )
+
+    def apply_search(self, rows: QuerySet[Listing], name: str, text: str) -> QuerySet[Listing]:
+        return rows.filter(build_search_condition(text))
+
+    def apply_ordering(self, rows: QuerySet[Listing], name: str, column: str) -> QuerySet[Listing]:
+        return rows.order_by(column)
+
+
+class ExploreView(ListAPIView[Any]):
+    """Active listings, showroom vehicles included, newest first unless `ordering` is given."""
+
+    serializer_class = ListingCardSerializer
+    filterset_class = ExploreFilterSet
+
+    def get_queryset(self) -> QuerySet[Listing, Any]:
+        rows = list_card_rows(get_optional_user(self.request))
+        return rows.filter(status=Listing.Status.ACTIVE).order_by("-published_at")

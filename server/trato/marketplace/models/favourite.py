@@ -13,3 +13,4 @@ class Favourite(BaseModel):
         constraints = (
             models.UniqueConstraint(fields=["user", "listing"], name="favourite_unique"),
         )
+        indexes = (models.Index(fields=["user", "created_at", "id"], name="favourite_by_user"),)

@@ -6,6 +6,7 @@ from django.db.models import Q
 from trato.accounts.models import User
 from trato.core.fields import MAX_MONEY_AMOUNT
 from trato.core.models import BaseModel
+from trato.marketplace.models.explore_indexes import EXPLORE_INDEXES
 from trato.marketplace.models.vehicle import LegalDeclaration, Vehicle
 
 BID_INCREMENT = 100_000
@@ -55,7 +56,10 @@ class Listing(BaseModel, Vehicle, LegalDeclaration):
                 name="listing_published_has_price",
             ),
         )
-        indexes = (models.Index(fields=["seller", "created_at", "id"], name="listing_by_seller"),)
+        indexes = (
+            models.Index(fields=["seller", "created_at", "id"], name="listing_by_seller"),
+            *EXPLORE_INDEXES,
+        )
 
     @property
     def is_for_sale(self) -> bool:

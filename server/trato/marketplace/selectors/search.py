@@ -1,0 +1,84 @@
+"""Turns search text into conditions on the listing table's indexed columns.
+
+The text is matched against the catalog, whose size does not depend on the number of listings.
+"""
+
+import re
+from functools import lru_cache
+
+from django.db.models import Q
+
+from trato.catalog.models import City, VehicleModel, VehicleType
+from trato.core.text import normalize_search_text
+
+STOP_WORDS = frozenset({"de", "del", "el", "en", "la", "marca", "modelo", "in"})
+VEHICLE_TYPE_BY_WORD = {
+    **dict.fromkeys(["carro", "carros", "car", "cars"], VehicleType.CAR),
+    **dict.fromkeys(["moto", "motos", "motorcycle", "motorcycles"], VehicleType.MOTORCYCLE),
+}
+WORD_PATTERN = re.compile(r"[^\W_]+")
+NAME_PART_PATTERN = re.compile(r"[^\W\d_]+|\d+")
+YEAR_PATTERN = re.compile(r"(19|20)[0-9]{2}")
+
+
+def build_search_condition(text: str) -> Q:
+    """Every word of `text` must start a word of the make, model or city, or be the year."""
+    words = set(WORD_PATTERN.findall(normalize_search_text(text))) - STOP_WORDS
+    model_rows = list(
+        VehicleModel.objects.values_list(
+            "id", "make_id", "is_other", "make__name", "make__aliases", "name", "aliases"
+        )
+    )
+    model_terms = {
+        model_id: _build_terms(make, *make_aliases, *([] if is_other else [name, *aliases]))
+        for model_id, _, is_other, make, make_aliases, name, aliases in model_rows
+    }
+    cities = City.objects.filter(is_other=False).values_list("id", "name")
+    city_terms = {city_id: _build_terms(name) for city_id, name in cities}
+
+    condition = Q()
+    # Words that match only models are intersected here. As separate conditions, PostgreSQL
+    # would take "toyota" and "hilux" for independent and misjudge the row count.
+    required_model_ids = set(model_terms)
+    for word in words:
+        model_ids = _find_matches(word, model_terms)
+        if other_condition := _build_non_model_condition(word, city_terms):
+            condition &= other_condition | Q(model_id__in=model_ids)
+        else:
+            required_model_ids &= model_ids
+    make_by_model = {model_id: make_id for model_id, make_id, *_ in model_rows}
+    return condition & _build_model_condition(required_model_ids, make_by_model)
+
+
+def _build_non_model_condition(word: str, city_terms: dict[int, str]) -> Q:
+    if word in VEHICLE_TYPE_BY_WORD:
+        return Q(vehicle_type=VEHICLE_TYPE_BY_WORD[word])
+    if YEAR_PATTERN.fullmatch(word):
+        return Q(year=int(word))
+    city_ids = _find_matches(word, city_terms)
+    return Q(city_id__in=city_ids) if city_ids else Q()
+
+
+def _build_model_condition(model_ids: set[int], make_by_model: dict[int, int]) -> Q:
+    """Name whole makes where possible: one make's index is already in the page's order."""
+    if len(model_ids) == len(make_by_model):
+        return Q()
+    make_ids = {make_by_model[model_id] for model_id in model_ids}
+    make_model_count = sum(make_id in make_ids for make_id in make_by_model.values())
+    if make_model_count == len(model_ids):
+        return Q(make_id__in=make_ids)
+    return Q(model_id__in=model_ids)
+
+
+def _find_matches(word: str, terms_by_id: dict[int, str]) -> set[int]:
+    return {row_id for row_id, terms in terms_by_id.items() if f" {word}" in terms}
+
+
+@lru_cache(maxsize=16_384)
+def _build_terms(*names: str) -> str:
+    """Join each name from each of its parts on: "Mazda", "CX-5" gives " mazda cx5 5"."""
+    terms = []
+    for name in names:
+        parts = NAME_PART_PATTERN.findall(normalize_search_text(name))
+        terms += [" " + "".join(parts[index:]) for index in range(len(parts))]
+    return "".join(terms)
