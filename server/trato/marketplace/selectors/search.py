@@ -8,7 +8,7 @@ from functools import lru_cache
 
 from django.db.models import Q
 
-from trato.catalog.models import City, VehicleModel, VehicleType
+from trato.catalog.models import City, VehicleModel, VehicleType, format_model_name
 from trato.core.text import normalize_search_text
 
 STOP_WORDS = frozenset({"de", "del", "el", "en", "la", "marca", "modelo", "in"})
@@ -30,7 +30,7 @@ def build_search_condition(text: str) -> Q:
         )
     )
     model_terms = {
-        model_id: _build_terms(make, *make_aliases, *([] if is_other else [name, *aliases]))
+        model_id: _build_terms(format_model_name(make, name, is_other), *make_aliases, *aliases)
         for model_id, _, is_other, make, make_aliases, name, aliases in model_rows
     }
     cities = City.objects.filter(is_other=False).values_list("id", "name")
@@ -76,7 +76,7 @@ def _find_matches(word: str, terms_by_id: dict[int, str]) -> set[int]:
 
 @lru_cache(maxsize=16_384)
 def _build_terms(*names: str) -> str:
-    """Join each name from each of its parts on: "Mazda", "CX-5" gives " mazda cx5 5"."""
+    """Join each name from each of its parts on: "Mazda CX-5" gives " mazdacx5 cx5 5"."""
     terms = []
     for name in names:
         parts = NAME_PART_PATTERN.findall(normalize_search_text(name))
