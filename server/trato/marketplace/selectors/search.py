@@ -60,14 +60,14 @@ def _build_non_model_condition(word: str, city_terms: dict[int, str]) -> Q:
 
 
 def _build_model_condition(model_ids: set[int], make_by_model: dict[int, int]) -> Q:
-    """Name whole makes where possible: one make's index is already in the page's order."""
+    """Name the makes too: a make's index is already in the page's order."""
     if len(model_ids) == len(make_by_model):
         return Q()
     make_ids = {make_by_model[model_id] for model_id in model_ids}
     make_model_count = sum(make_id in make_ids for make_id in make_by_model.values())
     if make_model_count == len(model_ids):
         return Q(make_id__in=make_ids)
-    return Q(model_id__in=model_ids)
+    return Q(make_id__in=make_ids, model_id__in=model_ids)
 
 
 def _find_matches(word: str, terms_by_id: dict[int, str]) -> set[int]:
