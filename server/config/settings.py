@@ -74,6 +74,7 @@ RATE_LIMITS = {
     "code_attempt_per_address": (180, 3600),
     "photo_upload": (200, 3600),
     "plate_check": (120, 3600),
+    "bid": (120, 3600),
     "question": (20, 3600),
     "report": (10, 3600),
     "inquiry": (20, 3600),

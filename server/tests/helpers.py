@@ -26,3 +26,7 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def list_notification_titles(sent_notifications, user):
+    return [record.title for record in sent_notifications if record.user_id == user.id]

@@ -1,4 +1,5 @@
 from trato.marketplace.models.bid import Bid
+from trato.marketplace.models.checklist import CompletedStep
 from trato.marketplace.models.consignment import Consignment, Inquiry
 from trato.marketplace.models.dealer_offer import DealerOffer
 from trato.marketplace.models.favourite import Favourite
@@ -9,6 +10,7 @@ from trato.marketplace.models.question import Question
 
 __all__ = [
     "Bid",
+    "CompletedStep",
     "Consignment",
     "DealerOffer",
     "Favourite",

@@ -21,11 +21,19 @@ class Bid(BaseModel):
     bidder_number = models.PositiveIntegerField()
     amount = models.PositiveBigIntegerField()
     status = models.CharField(max_length=16, choices=Status, default=Status.ACTIVE)
+    is_current = models.BooleanField(
+        default=True, help_text="The bidder's newest bid on the listing, or the accepted one."
+    )
 
     class Meta:
         constraints = (
             models.UniqueConstraint(
                 fields=["listing"], condition=Q(status="active"), name="bid_one_active_per_listing"
+            ),
+            models.UniqueConstraint(
+                fields=["listing", "bidder"],
+                condition=Q(is_current=True),
+                name="bid_one_current_per_bidder",
             ),
         )
         indexes = (

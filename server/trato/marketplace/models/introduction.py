@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from django.db import models
 from django.db.models import Q
 
@@ -6,6 +8,14 @@ from trato.core.models import BaseModel
 from trato.marketplace.models.bid import Bid
 from trato.marketplace.models.dealer_offer import DealerOffer
 from trato.marketplace.models.listing import Listing
+
+TRANSFER_REMINDER_INTERVAL = timedelta(days=7)
+
+
+class IntroductionRole(models.TextChoices):
+    SELLER = "seller"
+    BUYER = "buyer"
+    OPERATOR = "operator"
 
 
 class Introduction(BaseModel):
@@ -24,6 +34,9 @@ class Introduction(BaseModel):
     status = models.CharField(max_length=16, choices=Status, default=Status.PENDING)
     seller_shares_id_number = models.BooleanField(default=False)
     buyer_shares_id_number = models.BooleanField(default=False)
+    next_reminder_at = models.DateTimeField(
+        null=True, help_text="Null once the transfer is registered or the introduction fails."
+    )
 
     class Meta:
         constraints = (
@@ -38,7 +51,25 @@ class Introduction(BaseModel):
                 name="introduction_one_current_per_listing",
             ),
         )
-        indexes = (models.Index(fields=["status", "created_at", "id"], name="introduction_queue"),)
+        indexes = (
+            models.Index(fields=["status", "created_at", "id"], name="introduction_queue"),
+            models.Index(
+                fields=["next_reminder_at"],
+                condition=Q(next_reminder_at__isnull=False),
+                name="introduction_reminders",
+            ),
+        )
+
+    def get_role(self, user: User) -> IntroductionRole:
+        """`user` is a party or an operator. An operator who is a party acts as that party."""
+        if user.id == self.seller_id:
+            return IntroductionRole.SELLER
+        if user.id == self.buyer_id:
+            return IntroductionRole.BUYER
+        return IntroductionRole.OPERATOR
+
+    def list_parties(self, *, excluded_user: User | None = None) -> list[User]:
+        return [party for party in (self.seller, self.buyer) if party != excluded_user]
 
 
 OPEN_INTRODUCTION_STATUSES = (Introduction.Status.PENDING, Introduction.Status.CONTACTED)

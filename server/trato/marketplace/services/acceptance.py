@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
 
 from trato.accounts.locking import lock_user
 from trato.accounts.models import User
@@ -10,6 +11,7 @@ from trato.core.text import format_pesos
 from trato.core.transitions import change_status
 from trato.marketplace.messages.bids import OFFER_ACCEPTED
 from trato.marketplace.models import Bid, DealerOffer, Introduction, Listing
+from trato.marketplace.models.introduction import TRANSFER_REMINDER_INTERVAL
 from trato.marketplace.models.listing import LISTING_TRANSITIONS
 from trato.marketplace.services.bids import require_open_bid
 from trato.marketplace.services.closing import cancel_open_consignment, end_open_offers
@@ -30,8 +32,10 @@ def accept_bid(*, seller: User, bid_id: UUID) -> Introduction:
         return Introduction.objects.get(bid=bid)
     require_open_bid(bid)
 
+    listing.bids.filter(bidder_id=bid.bidder_id, is_current=True).update(is_current=False)
     bid.status = Bid.Status.ACCEPTED
-    bid.save(update_fields=["status"])
+    bid.is_current = True
+    bid.save(update_fields=["status", "is_current"])
     publish_bid_change(listing, [bid.bidder_id])
     return create_introduction(listing, buyer=bid.bidder, amount=bid.amount, bid=bid)
 
@@ -49,7 +53,12 @@ def create_introduction(
     end_open_offers(listing, buyer=buyer)
     cancel_open_consignment(listing)
     introduction = listing.introductions.create(
-        seller_id=listing.seller_id, buyer=buyer, amount=amount, bid=bid, dealer_offer=dealer_offer
+        seller_id=listing.seller_id,
+        buyer=buyer,
+        amount=amount,
+        bid=bid,
+        dealer_offer=dealer_offer,
+        next_reminder_at=timezone.now() + TRANSFER_REMINDER_INTERVAL,
     )
     notify_users(
         [buyer],

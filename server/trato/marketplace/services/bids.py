@@ -37,6 +37,7 @@ def place_bid(*, bidder: User, listing_id: UUID, amount: int) -> Bid:
         listing.bids.filter(status=Bid.Status.ACTIVE).select_related("bidder").first()
     )
     listing.bids.filter(status=Bid.Status.ACTIVE).update(status=Bid.Status.OUTBID)
+    listing.bids.filter(bidder=bidder, is_current=True).update(is_current=False)
     bid = listing.bids.create(
         bidder=bidder,
         bidder_number=own_bids[0].bidder_number if own_bids else _get_next_bidder_number(listing),
