@@ -79,6 +79,7 @@ RATE_LIMITS = {
     "report": (10, 3600),
     "inquiry": (20, 3600),
     "document_upload": (30, 3600),
+    "credit_application": (10, 86400),
 }
 
 # Database
