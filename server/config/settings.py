@@ -78,6 +78,8 @@ RATE_LIMITS = {
     "question": (20, 3600),
     "report": (10, 3600),
     "inquiry": (20, 3600),
+    "consignment_request": (20, 3600),
+    "dealer_opt_in": (20, 3600),
     "document_upload": (30, 3600),
     "credit_application": (10, 86400),
 }

@@ -12,5 +12,6 @@ urlpatterns = [
     *production.urlpatterns,
     path("dev/messages", views.MessageListView.as_view()),
     path("dev/sessions", views.SessionView.as_view()),
+    path("dev/listings/<uuid:listing_id>/backdate", views.ListingBackdateView.as_view()),
     path("media/<path:path>", serve, {"document_root": settings.MEDIA_ROOT}),
 ]

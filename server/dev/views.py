@@ -1,3 +1,8 @@
+from datetime import timedelta
+from uuid import UUID
+
+from django.db.models import F
+from rest_framework import status
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,7 +12,8 @@ from dev.logins import get_or_create_login
 from dev.models import RecordedMessage
 from trato.accounts.serializers import SessionSerializer
 from trato.accounts.tokens import create_token
-from trato.core.fields import ContactField
+from trato.core.fields import ContactField, StrictIntegerField
+from trato.marketplace.models import Listing
 
 
 class DevelopmentView(APIView):
@@ -28,3 +34,12 @@ class SessionView(DevelopmentView):
         """Sign in with no code. The body holds the arguments of `get_or_create_login`."""
         user = get_or_create_login(**dict(request.data))
         return Response(SessionSerializer({"token": create_token(user), "user": user}).data)
+
+
+class ListingBackdateView(DevelopmentView):
+    def post(self, request: Request, listing_id: UUID) -> Response:
+        """Move the listing's publication back by the body's `days`."""
+        field = StrictIntegerField(min_value=1, max_value=3650)
+        delay = timedelta(days=field.run_validation(dict(request.data).get("days")))
+        Listing.objects.filter(id=listing_id).update(published_at=F("published_at") - delay)
+        return Response(status=status.HTTP_204_NO_CONTENT)

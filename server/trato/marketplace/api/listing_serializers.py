@@ -87,7 +87,7 @@ class OwnListingSerializer(VehicleSummarySerializer):
     make_name = serializers.CharField(source="model.make.name")
     model_name = serializers.CharField(source="model.name")
     days_live = serializers.SerializerMethodField()
-    dealer_offers_available = serializers.SerializerMethodField()
+    dealer_offers_available = serializers.BooleanField(source="is_eligible_for_dealer_offers")
     consignment_status = serializers.ChoiceField(Consignment.Status.choices, allow_null=True)
     introduction_id = serializers.UUIDField(allow_null=True, help_text="The latest one.")
     introduction_status = serializers.ChoiceField(Introduction.Status.choices, allow_null=True)
@@ -114,11 +114,6 @@ class OwnListingSerializer(VehicleSummarySerializer):
     def get_days_live(self, listing: Listing) -> int | None:
         """Whole 24-hour periods since publication, paused ones included."""
         return (timezone.now() - listing.published_at).days if listing.published_at else None
-
-    def get_dealer_offers_available(self, listing: Listing) -> bool:
-        available_at = listing.dealer_offers_available_at
-        has_waited = available_at is not None and available_at <= timezone.now()
-        return has_waited and listing.is_for_sale and not listing.is_in_showroom
 
 
 class OwnListingDetailSerializer(OwnListingSerializer):

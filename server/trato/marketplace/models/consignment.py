@@ -33,6 +33,15 @@ class Consignment(BaseModel):
 
 OPEN_CONSIGNMENT_STATUSES = (Consignment.Status.REQUESTED, Consignment.Status.APPROVED)
 
+CONSIGNMENT_TRANSITIONS = {
+    Consignment.Status.REQUESTED: {
+        Consignment.Status.APPROVED,
+        Consignment.Status.REJECTED,
+        Consignment.Status.CANCELLED,
+    },
+    Consignment.Status.APPROVED: {Consignment.Status.CANCELLED, Consignment.Status.SOLD},
+}
+
 
 class Inquiry(BaseModel):
     """A buyer's message about a showroom vehicle. The seller never sees it."""
@@ -42,3 +51,11 @@ class Inquiry(BaseModel):
     message = models.CharField(max_length=500)
     answer = models.CharField(max_length=500, blank=True)
     answered_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = (
+            models.Index(fields=["created_at", "id"], name="inquiry_history"),
+            models.Index(
+                fields=["created_at", "id"], condition=Q(answered_at=None), name="inquiry_queue"
+            ),
+        )

@@ -1,5 +1,6 @@
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from trato.accounts.models import Partner, User
 from trato.core.models import BaseModel
@@ -31,4 +32,13 @@ class DealerOffer(BaseModel):
         )
         indexes = (
             models.Index(fields=["partner", "created_at", "id"], name="dealer_offer_by_partner"),
+            models.Index(
+                fields=["valid_until"], condition=Q(status="open"), name="dealer_offer_open"
+            ),
         )
+
+    @property
+    def current_status(self) -> str:
+        """`status`, except that an overdue offer is expired before the periodic task stores it."""
+        is_overdue = self.status == self.Status.OPEN and self.valid_until < timezone.localdate()
+        return self.Status.EXPIRED if is_overdue else self.status

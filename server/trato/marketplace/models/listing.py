@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from trato.accounts.models import User
 from trato.core.fields import MAX_MONEY_AMOUNT
@@ -58,6 +59,16 @@ class Listing(BaseModel, Vehicle, LegalDeclaration):
         )
         indexes = (
             models.Index(fields=["seller", "created_at", "id"], name="listing_by_seller"),
+            models.Index(
+                fields=["published_at", "id"],
+                condition=Q(dealer_offers_enabled=True, status__in=["active", "paused"]),
+                name="listing_open_to_dealers",
+            ),
+            models.Index(
+                fields=["published_at"],
+                condition=Q(dealer_eligibility_notified_at=None, status__in=["active", "paused"]),
+                name="listing_eligibility_pending",
+            ),
             *EXPLORE_INDEXES,
         )
 
@@ -82,8 +93,18 @@ class Listing(BaseModel, Vehicle, LegalDeclaration):
     def dealer_offers_available_at(self) -> datetime | None:
         return self.published_at and self.published_at + DEALER_OFFER_DELAY
 
+    @property
+    def is_eligible_for_dealer_offers(self) -> bool:
+        available_at = self.dealer_offers_available_at
+        has_waited = available_at is not None and available_at <= timezone.now()
+        return has_waited and self.is_for_sale and not self.is_in_showroom
+
 
 FOR_SALE_STATUSES = (Listing.Status.ACTIVE, Listing.Status.PAUSED)
+
+IS_OPEN_TO_DEALERS = Q(
+    dealer_offers_enabled=True, status__in=FOR_SALE_STATUSES, is_in_showroom=False
+)
 
 LISTING_TRANSITIONS = {
     Listing.Status.DRAFT: {Listing.Status.ACTIVE, Listing.Status.WITHDRAWN},

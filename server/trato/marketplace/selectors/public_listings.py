@@ -10,6 +10,7 @@ from django.shortcuts import get_object_or_404
 from trato.accounts.models import User
 from trato.marketplace.models import Bid, Favourite, Listing
 from trato.marketplace.models.bid import OPEN_BID_STATUSES
+from trato.marketplace.models.listing import IS_OPEN_TO_DEALERS
 from trato.pricing.models import PriceReference
 
 PUBLIC_STATUSES = (Listing.Status.ACTIVE, Listing.Status.OFFER_ACCEPTED, Listing.Status.SOLD)
@@ -50,6 +51,8 @@ def list_visible_listings(viewer: User | None) -> QuerySet[Listing]:
     if viewer is not None:
         has_bid = Exists(Bid.objects.filter(listing=OuterRef("id"), bidder=viewer))
         is_visible |= Q(Q(seller=viewer) | has_bid, status=Listing.Status.PAUSED)
+        if viewer.effective_role == User.Role.DEALER:
+            is_visible |= IS_OPEN_TO_DEALERS
     return Listing.objects.filter(is_visible)
 
 
