@@ -3,7 +3,8 @@
 from django.utils import timezone
 from rest_framework.serializers import ValidationError
 
-MIN_YEAR = 1970
+from trato.catalog.constants import MIN_YEAR
+
 MAX_KM = 2_000_000
 MAX_OWNER_COUNT = 99
 MAX_ACCIDENT_COUNT = 99

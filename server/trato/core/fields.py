@@ -18,6 +18,15 @@ class StrictIntegerField(serializers.IntegerField):
         return data
 
 
+class QueryIntegerField(serializers.IntegerField):
+    """Accepts only digits in a query string, for the same reason as StrictIntegerField."""
+
+    def to_internal_value(self, data: Any) -> int:
+        if not str(data).isdecimal():
+            self.fail("invalid")
+        return super().to_internal_value(data)
+
+
 class MoneyField(StrictIntegerField):
     """Whole Colombian pesos."""
 

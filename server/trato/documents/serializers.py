@@ -4,7 +4,8 @@ from typing import Any
 from rest_framework import serializers
 
 from trato.accounts.serializers import ID_NUMBER_PATTERNS
-from trato.catalog.vehicle_limits import MAX_KM, MIN_YEAR
+from trato.catalog.constants import MIN_YEAR
+from trato.catalog.vehicle_limits import MAX_KM
 from trato.core.errors import InvalidFieldError
 from trato.core.fields import MoneyField, StrictIntegerField
 from trato.documents.fields import IsoDateField, JsonPartSerializer, PdfField

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from trato.pricing import views
+
+urlpatterns = [
+    path("price-reference", views.PriceGuideView.as_view()),
+]

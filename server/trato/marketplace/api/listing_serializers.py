@@ -7,6 +7,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from trato.catalog import vehicle_limits
+from trato.catalog.constants import MIN_YEAR
 from trato.catalog.fields import CatalogIdField
 from trato.catalog.models import City, VehicleModel
 from trato.catalog.serializers import CitySerializer
@@ -26,9 +27,9 @@ MAX_EXPIRY_YEARS_AHEAD = 6
 
 def validate_expiry_date(expiry_date: date) -> None:
     max_year = timezone.localdate().year + MAX_EXPIRY_YEARS_AHEAD
-    if not vehicle_limits.MIN_YEAR <= expiry_date.year <= max_year:
+    if not MIN_YEAR <= expiry_date.year <= max_year:
         raise serializers.ValidationError(
-            f"The date's year must be between {vehicle_limits.MIN_YEAR} and {max_year}.",
+            f"The date's year must be between {MIN_YEAR} and {max_year}.",
             code="expiry_out_of_range",
         )
 
@@ -88,6 +89,8 @@ class OwnListingSerializer(VehicleSummarySerializer):
     model_name = serializers.CharField(source="model.name")
     days_live = serializers.SerializerMethodField()
     dealer_offers_available = serializers.BooleanField(source="is_eligible_for_dealer_offers")
+    dealer_offer_count = serializers.IntegerField(help_text="Open offers.")
+    unanswered_question_count = serializers.IntegerField()
     consignment_status = serializers.ChoiceField(Consignment.Status.choices, allow_null=True)
     introduction_id = serializers.UUIDField(allow_null=True, help_text="The latest one.")
     introduction_status = serializers.ChoiceField(Introduction.Status.choices, allow_null=True)
@@ -103,6 +106,8 @@ class OwnListingSerializer(VehicleSummarySerializer):
             "days_live",
             "dealer_offers_available",
             "dealer_offers_enabled",
+            "dealer_offer_count",
+            "unanswered_question_count",
             "is_in_showroom",
             "consignment_status",
             "introduction_id",

@@ -1,12 +1,14 @@
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
 from trato.accounts.models import User
-from trato.marketplace.models import Consignment, Introduction, Listing
+from trato.marketplace.models import Consignment, Introduction, Listing, Question
 from trato.marketplace.models.listing import FOR_SALE_STATUSES
+from trato.marketplace.selectors.dealer_offers import list_open_dealer_offers
 
 # The statuses of the `listing_plate_unique` constraint.
 PLATE_RESERVING_STATUSES = (*FOR_SALE_STATUSES, Listing.Status.OFFER_ACCEPTED)
@@ -30,6 +32,8 @@ def list_own_listings(seller: User) -> QuerySet[Listing]:
             introduction_id=Subquery(introductions.values("id")[:1]),
             introduction_status=Subquery(introductions.values("status")[:1]),
             consignment_status=Subquery(consignments.values("status")[:1]),
+            dealer_offer_count=_count_per_listing(list_open_dealer_offers()),
+            unanswered_question_count=_count_per_listing(Question.objects.filter(answered_at=None)),
         )
         .order_by("-created_at")
     )
@@ -50,3 +54,9 @@ def get_plate_availability(*, seller: User, plate: str) -> PlateAvailability:
         is_available=all(seller_id == seller.id for _, seller_id in rows),
         own_listing_id=next((id_ for id_, seller_id in rows if seller_id == seller.id), None),
     )
+
+
+def _count_per_listing(rows: QuerySet[Any]) -> Subquery:
+    """A subquery runs for one page's listings only; a join would group all of the seller's."""
+    row_count = Func("id", function="COUNT", output_field=IntegerField())
+    return Subquery(rows.filter(listing=OuterRef("id")).values(row_count=row_count))

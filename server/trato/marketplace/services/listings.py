@@ -12,14 +12,16 @@ from trato.accounts.models import User
 from trato.core.errors import ConflictError, InvalidFieldError
 from trato.core.events import DEALERS_TOPIC, publish_event
 from trato.core.transitions import change_status
-from trato.marketplace.models import DealerOffer, Listing
+from trato.marketplace.models import Listing
 from trato.marketplace.models.introduction import OPEN_INTRODUCTION_STATUSES
 from trato.marketplace.models.listing import LISTING_TRANSITIONS
 from trato.marketplace.plates import get_plate_vehicle_type
 from trato.marketplace.public_text import validate_public_text
+from trato.marketplace.selectors.dealer_offers import list_open_dealer_offers
 from trato.marketplace.selectors.own_listings import get_plate_availability
 from trato.marketplace.services.closing import cancel_open_consignment, end_open_offers
 from trato.marketplace.services.events import publish_listing_change
+from trato.marketplace.services.favourites import notify_price_drop
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.photos import set_listing_photos
 
@@ -59,6 +61,7 @@ def update_listing(
     lock_user(seller)
     listing = lock_listing(listing_id, seller=seller)
     is_draft = listing.status == Listing.Status.DRAFT
+    previous_price = listing.asking_price
     if not is_draft:
         _validate_published_edit(listing, fields)
         if any(getattr(listing, name) != fields[name] for name in MATERIAL_FIELD_NAMES):
@@ -68,6 +71,7 @@ def update_listing(
     set_listing_photos(listing, photo_ids)
     if is_draft and listing.asking_price is not None:
         _publish_draft(listing)
+    notify_price_drop(listing, previous_price=previous_price)
     if listing.dealer_offers_enabled:
         publish_event(topics=[DEALERS_TOPIC], resource="dealer-offers")
     publish_listing_change(listing)
@@ -164,9 +168,7 @@ def _validate_published_edit(listing: Listing, fields: dict[str, Any]) -> None:
 
 
 def _end_offers_for_edit(listing: Listing, *, is_confirmed: bool) -> None:
-    open_dealer_offers = listing.dealer_offers.filter(
-        status=DealerOffer.Status.OPEN, valid_until__gte=timezone.localdate()
-    )
+    open_dealer_offers = list_open_dealer_offers().filter(listing=listing)
     if not listing.bid_count and not open_dealer_offers.exists():
         return
     if not is_confirmed:
