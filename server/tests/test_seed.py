@@ -40,6 +40,13 @@ class TestSeedDatabase:
     def test_introductions_cover_every_status(self):
         assert get_statuses(Introduction.objects) == set(Introduction.Status.values)
 
+    def test_explore_shows_every_price_rating(self, guest_client):
+        cards = guest_client.get("/listings").json()["results"]
+
+        ratings = {card["price_rating"] for card in cards}
+
+        assert ratings == {"good", "fair", "high", "suspicious", None}
+
     def test_outbox_has_nothing_pending(self):
         assert not Notification.objects.filter(next_attempt_at__isnull=False).exists()
 
@@ -55,9 +62,9 @@ def test_sample_photos_of_the_model_are_used_in_order(monkeypatch, tmp_path):
     assert pictures == [b"first", b"second"]
 
 
-def test_model_without_sample_photos_gets_three_illustration_views(monkeypatch, tmp_path):
+def test_model_without_sample_photos_gets_two_illustration_views(monkeypatch, tmp_path):
     monkeypatch.setenv("SAMPLE_PHOTO_DIRECTORY", str(tmp_path))
 
     pictures = load_pictures(model_name="Mazda CX-5", illustration_name="suv-red")
 
-    assert len(set(pictures)) == 3
+    assert len(set(pictures)) == 2

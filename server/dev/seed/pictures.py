@@ -6,7 +6,7 @@ from io import BytesIO
 from pathlib import Path
 
 from django.utils.text import slugify
-from PIL import Image, ImageOps
+from PIL import Image
 
 ILLUSTRATION_DIRECTORY = Path(__file__).parent / "illustrations"
 # A 4:3 box around the front half of the vehicle, in the illustration's pixels.
@@ -28,8 +28,7 @@ def _read_sample_photos(model_name: str) -> list[bytes]:
 @cache
 def _build_illustration_views(illustration_name: str) -> list[bytes]:
     with Image.open(ILLUSTRATION_DIRECTORY / f"{illustration_name}.webp") as image:
-        views = [image, image.crop(CLOSE_UP_BOX), ImageOps.mirror(image)]
-        return [_encode_jpeg(view) for view in views]
+        return [_encode_jpeg(image), _encode_jpeg(image.crop(CLOSE_UP_BOX))]
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:
