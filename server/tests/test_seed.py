@@ -1,11 +1,13 @@
 """The seed takes seconds, so the tests of its result share one run."""
 
 import pytest
+from django.apps import apps
 from django.db import transaction
 from django.test import override_settings
 
 from dev.seed import seed_database
 from dev.seed.pictures import load_pictures
+from trato.catalog.starter.loader import load_starter_catalog
 from trato.marketplace.models import Bid, Introduction, Listing
 from trato.notifications.models import Notification
 
@@ -14,6 +16,7 @@ from trato.notifications.models import Notification
 def _seed_database(django_db_setup, django_db_blocker, tmp_path_factory):
     media_root = tmp_path_factory.mktemp("media")
     with django_db_blocker.unblock(), transaction.atomic():
+        load_starter_catalog(apps)
         with override_settings(MEDIA_ROOT=media_root):
             seed_database()
         yield
