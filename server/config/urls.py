@@ -4,6 +4,8 @@ urlpatterns = [
     path("", include("trato.core.urls")),
     path("", include("trato.catalog.urls")),
     path("", include("trato.accounts.urls")),
+    path("", include("trato.catalog_editing.urls")),
+    path("", include("trato.pricing.operator_api")),
     path("", include("trato.pricing.urls")),
     path("", include("trato.notifications.urls")),
     path("", include("trato.marketplace.urls")),

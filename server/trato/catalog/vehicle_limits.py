@@ -10,8 +10,12 @@ MAX_OWNER_COUNT = 99
 MAX_ACCIDENT_COUNT = 99
 
 
+def get_max_year() -> int:
+    return timezone.localdate().year + 1
+
+
 def validate_year(year: int) -> None:
-    max_year = timezone.localdate().year + 1
+    max_year = get_max_year()
     if not MIN_YEAR <= year <= max_year:
         raise ValidationError(
             f"year must be between {MIN_YEAR} and {max_year}.", code="year_out_of_range"
