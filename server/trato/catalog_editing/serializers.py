@@ -4,11 +4,12 @@ from typing import Any
 
 from rest_framework import serializers
 
+from trato.catalog.constants import MIN_YEAR
 from trato.catalog.fields import CatalogIdField
 from trato.catalog.models import Make, RegulatoryRate, VehicleModel, VehicleType
 from trato.catalog.names import get_name_key
 from trato.catalog.serializers import RegulatoryRateSerializer
-from trato.catalog.vehicle_limits import MIN_YEAR, get_max_year, validate_year
+from trato.catalog.vehicle_limits import get_max_year, validate_year
 from trato.core.errors import InvalidFieldError
 from trato.core.fields import StrictIntegerField
 

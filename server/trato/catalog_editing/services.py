@@ -5,10 +5,9 @@ from decimal import Decimal
 
 from django.db import IntegrityError, transaction
 
-from trato.catalog.constants import OTHER_MODEL_NAME
+from trato.catalog.constants import MIN_YEAR, OTHER_MODEL_NAME
 from trato.catalog.models import Make, RegulatoryRate, VehicleModel
 from trato.catalog.names import get_make_keys, get_model_keys, get_name_key
-from trato.catalog.vehicle_limits import MIN_YEAR
 from trato.core.errors import InvalidFieldError
 
 

@@ -5,8 +5,7 @@ from pathlib import Path
 
 from django.apps.registry import Apps
 
-from trato.catalog.constants import OTHER_CITY_NAME, OTHER_MAKE_NAME, OTHER_MODEL_NAME
-from trato.catalog.vehicle_limits import MIN_YEAR
+from trato.catalog.constants import MIN_YEAR, OTHER_CITY_NAME, OTHER_MAKE_NAME, OTHER_MODEL_NAME
 
 
 def load_starter_catalog(apps: Apps) -> None:

@@ -5,6 +5,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 from pathlib import Path
 
+from trato.catalog.constants import MIN_YEAR
 from trato.catalog.importing.numbers import parse_integer
 from trato.catalog.importing.tables import (
     Column,
@@ -14,7 +15,7 @@ from trato.catalog.importing.tables import (
     read_table,
 )
 from trato.catalog.models import VehicleType
-from trato.catalog.vehicle_limits import MIN_YEAR, get_max_year
+from trato.catalog.vehicle_limits import get_max_year
 from trato.core.fields import MAX_MONEY_AMOUNT
 from trato.core.text import normalize_search_text
 from trato.pricing.models import MIN_REFERENCE_PRICE
