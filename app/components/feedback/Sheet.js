@@ -1,0 +1,123 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '../../design-system/tokens';
+import { Heading, IconButton, Row } from '../base';
+
+export const IsInSheetContext = createContext(false);
+
+const TALL_SNAP_POINTS = ['92%'];
+
+/**
+ * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={...} />}`.
+ * It fits and scrolls its content. With `isTall` it has a fixed height and the content scrolls
+ * itself, with a BottomSheetFlatList or BottomSheetScrollView.
+ */
+export function Sheet({ title, onClose, isTall = false, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isMountedRef = useRef(true);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current.present();
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      modalRef.current.dismiss();
+      return true;
+    });
+    return () => {
+      isMountedRef.current = false;
+      backSubscription.remove();
+      Keyboard.dismiss();
+    };
+  }, []);
+
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[
+        styles.content,
+        isTall ? styles.tall : { paddingBottom: insets.bottom + spacing.gutter },
+      ]}
+    >
+      <Row>
+        <Heading variant="heading" flex={1}>
+          {title}
+        </Heading>
+        <IconButton icon={X} label={t('common.close')} variant="filled" onPress={onClose} />
+      </Row>
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      topInset={insets.top + spacing.sm}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      // The modal also reports the dismissal that follows an unmount.
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      {isTall ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint={null}
+    />
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  tall: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+export { AmountField } from './AmountField';
+export { BareInput } from './BareInput';
+export { CheckboxField } from './CheckboxField';
+export { ChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
+export { Field } from './Field';
+export { Input } from './Input';
+export { MoneyField, NumberField } from './NumberField';
+export { NumberInput } from './NumberInput';
+export { Picker, PickerField } from './Picker';
+export { PickerSheet } from './PickerSheet';
+export { PlateField } from './PlateField';
+export { SearchInput } from './SearchInput';
+export { SwitchRow } from './SwitchRow';
+export { TextField } from './TextField';

@@ -1,0 +1,10 @@
+import { network } from './network';
+import { notifications } from './notifications';
+import { tokenStore } from './tokenStore';
+
+/** The phone's adapters. The entry point adds the crash reporter, which Expo Go cannot load. */
+export const device = {
+  network,
+  notifications,
+  tokenStore,
+};

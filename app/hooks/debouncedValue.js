@@ -1,0 +1,14 @@
+import debounce from 'lodash/debounce';
+import { useEffect, useMemo, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 300;
+
+export function useDebouncedValue(value) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  const scheduleUpdate = useMemo(() => debounce(setDebouncedValue, DEBOUNCE_DELAY_MS), []);
+  useEffect(() => {
+    scheduleUpdate(value);
+    return scheduleUpdate.cancel;
+  }, [scheduleUpdate, value]);
+  return debouncedValue;
+}

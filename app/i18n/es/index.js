@@ -1,0 +1,12 @@
+export { account } from './account';
+export { catalog } from './catalog';
+export { common } from './common';
+export { credit } from './credit';
+export { dealer } from './dealer';
+export { deals } from './deals';
+export { documents } from './documents';
+export { explore } from './explore';
+export { legal } from './legal';
+export { moderation } from './moderation';
+export { notifications } from './notifications';
+export { sell } from './sell';

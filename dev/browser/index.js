@@ -1,0 +1,12 @@
+import './reactNativeWebGaps';
+
+import { createRecordingNotifications } from '../recordingNotifications';
+import { network } from './network';
+import { tokenStore } from './tokenStore';
+
+/** Stand-ins for the adapters of app/device. */
+export const device = {
+  network,
+  notifications: createRecordingNotifications(),
+  tokenStore,
+};

@@ -1,0 +1,43 @@
+const { defineConfig } = require('@playwright/test');
+const which = require('which');
+
+const { appUrl, isExternalStack } = require('./e2e/support/stack');
+
+function createScreenshotProject(width, height) {
+  return {
+    name: `${width}x${height}`,
+    testDir: 'e2e/screenshots',
+    testMatch: '*.shots.js',
+    use: { viewport: { width, height }, deviceScaleFactor: 1.5 },
+  };
+}
+
+module.exports = defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: isExternalStack ? 1 : 2,
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    baseURL: appUrl,
+    actionTimeout: 20_000,
+    locale: 'es-CO',
+    timezoneId: 'America/Bogota',
+    viewport: { width: 390, height: 844 },
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    createScreenshotProject(390, 844),
+    createScreenshotProject(360, 640),
+  ],
+  webServer: isExternalStack
+    ? undefined
+    : {
+        command: 'node dev/scripts/startTestStack.js',
+        url: appUrl,
+        timeout: 600_000,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+      },
+});

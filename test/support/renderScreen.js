@@ -1,0 +1,49 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { act, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { AppProviders } from '../../app/AppProviders';
+import { USER_STORAGE_KEY } from '../../app/context/SessionContext';
+import { NavigationShell } from '../../app/navigation/NavigationShell';
+import { createPrivateStorage } from '../../app/services/privateStorage';
+import { createFakeDevice } from './fakeDevice';
+import { server } from './server';
+
+const Stack = createStackNavigator();
+
+/**
+ * Renders one screen inside the real providers, as `user` or as a guest.
+ * `adapters` are added to the fake device. The returned `navigate` mock records `(name, params)`
+ * for each route that the screen opens, and `("goBack")`.
+ */
+export async function renderScreen(Component, { user, params, isOnline, adapters } = {}) {
+  const device = { ...createFakeDevice({ token: user && 'token-1', isOnline }), ...adapters };
+  const navigate = jest.fn();
+  if (user) {
+    await createPrivateStorage().setItem(USER_STORAGE_KEY, user);
+    server.onGet('/me').reply(200, user);
+  }
+
+  function recordAction({ type, payload }) {
+    if (type === 'GO_BACK') navigate('goBack');
+    else navigate(payload?.name, payload?.params);
+  }
+
+  render(
+    <AppProviders device={device}>
+      <NavigationShell onUnhandledAction={recordAction}>
+        <View testID="screen-ready" />
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
+        </Stack.Navigator>
+      </NavigationShell>
+    </AppProviders>,
+  );
+  await screen.findByTestId('screen-ready');
+
+  function emitLiveEvent(event) {
+    act(() => device.network.sockets.at(-1).onmessage({ data: JSON.stringify(event) }));
+  }
+
+  return { device, navigate, emitLiveEvent };
+}
