@@ -6,7 +6,8 @@ const SERIOUS_IMPACTS = ['serious', 'critical'];
 // Failed requests are the subject of the error and offline states.
 const NETWORK_MESSAGE_PATTERN = /Failed to load resource|WebSocket/;
 // Notices that libraries print about the browser preview alone.
-const PREVIEW_NOTICE_PATTERN = /props\.pointerEvents is deprecated|"shadow\*" style props/;
+const PREVIEW_NOTICE_PATTERN =
+  /props\.pointerEvents is deprecated|"shadow\*" style props|could not find scrollable ref/;
 
 export { expect };
 

@@ -1,3 +1,5 @@
-from typing import Any
+from django.urls import path
 
-websocket_urlpatterns: list[Any] = []
+from trato.notifications.consumers import LiveEventConsumer
+
+websocket_urlpatterns = [path("live", LiveEventConsumer.as_asgi())]  # type: ignore[arg-type]
