@@ -29,3 +29,7 @@ export function formatNumericDate(isoDate) {
 export function insertDateSeparators(text) {
   return text.replace(/^(\d{2})(\d)/, '$1/$2').replace(/^(\d{1,2}\/\d{2})(\d)/, '$1/$2');
 }
+
+export function isSameMonth(firstIsoDate, secondIsoDate) {
+  return firstIsoDate.slice(0, 7) === secondIsoDate.slice(0, 7);
+}

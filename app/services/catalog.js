@@ -16,3 +16,8 @@ export function fetchModels({ makeId, vehicleType }) {
 export function fetchCities(search) {
   return fetchRows('/catalog/cities', { search: search.trim() || undefined });
 }
+
+/** @returns {Promise<import('./schema').components['schemas']['RegulatoryRate'][]>} */
+export function fetchRegulatoryRates() {
+  return fetchRows('/catalog/regulatory-rates');
+}
