@@ -1,1 +1,7 @@
-export const credit = {};
+export const credit = {
+  estimate: {
+    instalment: 'Estimated instalment {{amount}}',
+    assumptions: '{{downPayment}} down · {{termMonths}} months · {{rate}} a month',
+    simulate: 'Simulate loan',
+  },
+};

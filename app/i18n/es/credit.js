@@ -1,1 +1,7 @@
-export const credit = {};
+export const credit = {
+  estimate: {
+    instalment: 'Cuota estimada {{amount}}',
+    assumptions: '{{downPayment}} inicial · {{termMonths}} meses · {{rate}} M.V.',
+    simulate: 'Simular crédito',
+  },
+};

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { buildVehicleLoan, calculateInstalment } from '../../domain/loan';
+import { formatPesos } from '../../domain/money';
+import { formatPercent } from '../../domain/numbers';
+import { openRoute } from '../../navigation/openRoute';
+import { Button, Caption, Column, Row, Text } from '../base';
+
+/** A vehicle's estimated instalment, its assumptions, and a link to the prefilled simulator. */
+export function InstalmentEstimate({ price }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const loan = buildVehicleLoan(price);
+  if (!loan) return null;
+
+  return (
+    <Row gap="sm">
+      <Column flex={1}>
+        <Text variant="label">
+          {t('credit.estimate.instalment', { amount: formatPesos(calculateInstalment(loan)) })}
+        </Text>
+        <Caption>
+          {t('credit.estimate.assumptions', {
+            downPayment: formatPercent((100 * (price - loan.amount)) / price),
+            termMonths: loan.termMonths,
+            rate: formatPercent(loan.monthlyRate, 1),
+          })}
+        </Caption>
+      </Column>
+      <Button
+        variant="link"
+        isCompact
+        label={t('credit.estimate.simulate')}
+        onPress={() =>
+          openRoute(navigation, 'Credit', { section: 'simulator', vehiclePrice: price })
+        }
+      />
+    </Row>
+  );
+}
