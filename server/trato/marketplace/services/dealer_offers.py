@@ -23,7 +23,7 @@ from trato.marketplace.services.targets import get_listing_target
 from trato.notifications.service import Target, notify_users
 
 MAX_VALIDITY = timedelta(days=90)
-DEALER_TAB_TARGET = Target("Tabs", {"screen": "Dealer"})
+DEALER_TAB_TARGET = Target("Dealer")
 
 
 @transaction.atomic
