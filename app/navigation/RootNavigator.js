@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MemberGate } from '../components/account/MemberGate';
+import { NotificationAlerts } from '../components/account/NotificationAlerts';
 import { useSession } from '../context/SessionContext';
 import { useStoredValue } from '../hooks/storedValue';
 import { WELCOME_SEEN_KEY, WelcomeScreen } from '../screens/account/WelcomeScreen';
@@ -40,6 +41,7 @@ export function RootNavigator({ SignInExtras, onReady }) {
           />
         ))}
       </Stack.Navigator>
+      {user && <NotificationAlerts />}
     </NavigationShell>
   );
 }

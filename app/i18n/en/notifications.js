@@ -1,1 +1,25 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  unread: 'Unread',
+  unreadLabel: 'Notifications, {{count}} unread',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'You are up to date',
+  emptyMessage: 'Bids, answers and news of your introductions appear here.',
+  emptyAction: 'Explore vehicles',
+  permissionMissing: 'Your phone does not show Trato’s alerts. They still reach your inbox.',
+  allowAlerts: 'Allow alerts',
+  openSettings: 'Open phone settings',
+  alertsTitle: 'Alerts while you use the app',
+  emailTitle: 'By email, when your answer is needed',
+  smsTitle: 'By SMS, when your answer is needed',
+  settingsFootnote:
+    'Everything reaches your inbox. Messages about your account and your work in Trato cannot be turned off.',
+  categories: {
+    bids: 'Bids',
+    introductions: 'Introductions',
+    listings: 'Your listings',
+    questions: 'Questions',
+    favourites: 'Price drops in favourites',
+    credit: 'Credit',
+  },
+};

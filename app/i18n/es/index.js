@@ -6,7 +6,6 @@ export { dealer } from './dealer';
 export { deals } from './deals';
 export { documents } from './documents';
 export { explore } from './explore';
-export { legal } from './legal';
 export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { sell } from './sell';

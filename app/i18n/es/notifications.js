@@ -1,1 +1,25 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notificaciones',
+  unread: 'Sin leer',
+  unreadLabel: 'Notificaciones, {{count}} sin leer',
+  markAllRead: 'Marcar todas como leídas',
+  emptyTitle: 'Estás al día',
+  emptyMessage: 'Aquí verás las ofertas, las respuestas y las novedades de tus tratos.',
+  emptyAction: 'Explorar vehículos',
+  permissionMissing: 'Tu teléfono no muestra los avisos de Trato. Igual llegan a tu bandeja.',
+  allowAlerts: 'Permitir avisos',
+  openSettings: 'Abrir ajustes del teléfono',
+  alertsTitle: 'Avisos mientras usas la app',
+  emailTitle: 'Por correo, cuando esperan tu respuesta',
+  smsTitle: 'Por SMS, cuando esperan tu respuesta',
+  settingsFootnote:
+    'Todo llega a tu bandeja. Los mensajes sobre tu cuenta y tu trabajo en Trato no se pueden apagar.',
+  categories: {
+    bids: 'Ofertas',
+    introductions: 'Tratos',
+    listings: 'Tus publicaciones',
+    questions: 'Preguntas',
+    favourites: 'Rebajas en favoritos',
+    credit: 'Crédito',
+  },
+};

@@ -1,6 +1,5 @@
 """Six-digit codes that prove control of an email address or phone number."""
 
-import logging
 import secrets
 from datetime import timedelta
 
@@ -14,8 +13,6 @@ from trato.core.errors import InvalidFieldError, ServiceUnavailableError
 from trato.core.messaging import is_email, send_message
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.text import LocalizedText
-
-logger = logging.getLogger(__name__)
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPT_COUNT = 5
@@ -41,7 +38,6 @@ def send_code(*, contact: str, language: str, client_address: str) -> None:
             contact=contact, subject=SUBJECT.render(language), body=BODY.render(language, code=code)
         )
     except OSError as error:
-        logger.exception("Sign-in code was not sent.")
         raise ServiceUnavailableError("The code was not sent.", "code_not_sent") from error
 
     # Stored after the send, so that a failed send leaves the previous code valid.

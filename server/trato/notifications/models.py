@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 
@@ -40,3 +41,15 @@ class Notification(BaseModel):
                 name="notification_outbox",
             ),
         )
+
+
+# Staff work and account decisions always reach their user.
+MUTABLE_CATEGORIES = [c for c in Category.values if c not in (Category.STAFF, Category.ACCOUNT)]
+
+
+class NotificationSettings(models.Model):
+    """The categories that a user turned off. Their notifications still reach the inbox."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True)
+    muted_alerts = ArrayField(models.CharField(max_length=16), default=list)
+    muted_messages = ArrayField(models.CharField(max_length=16), default=list)

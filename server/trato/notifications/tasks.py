@@ -8,12 +8,14 @@ from django.utils import timezone
 from trato.core.messaging import send_message
 from trato.core.scheduling import periodic_task
 from trato.notifications.models import Notification
+from trato.notifications.selectors import get_notification_settings
 
 logger = logging.getLogger(__name__)
 
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_RETRY_DELAY = timedelta(hours=1)
 DELIVERY_BATCH_SIZE = 500
+RETENTION_PERIOD = timedelta(days=180)
 
 
 def get_retry_delay(attempt_count: int) -> timedelta:
@@ -33,6 +35,11 @@ def deliver_notification(notification_id: str) -> None:
     )
     if notification is None:
         return
+    if notification.category in get_notification_settings(notification.user).muted_messages:
+        notification.next_attempt_at = None
+        notification.save(update_fields=["next_attempt_at"])
+        return
+
     notification.attempt_count += 1
     try:
         send_message(
@@ -58,3 +65,8 @@ def deliver_due_notifications() -> None:
     )
     for notification_id in due_ids[:DELIVERY_BATCH_SIZE]:
         deliver_notification.delay(str(notification_id))
+
+
+@periodic_task(timedelta(hours=6))
+def delete_old_notifications() -> None:
+    Notification.objects.filter(created_at__lt=timezone.now() - RETENTION_PERIOD).delete()
