@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
 
-import { getBogotaDate, isSameMonth } from '../domain/dates';
+import { getBogotaDate } from '../domain/dates';
+import { hasRateLapsed } from '../domain/regulatoryRates';
 import { fetchRegulatoryRates } from '../services/catalog';
 
 /**
@@ -19,8 +20,6 @@ export function useRegulatoryRates() {
 
 /** A cached usury cap can outlive its month. */
 function indexCurrentRates(rates) {
-  const currentRates = rates.filter(
-    (rate) => rate.kind !== 'usuryCap' || isSameMonth(rate.effective_date, getBogotaDate()),
-  );
+  const currentRates = rates.filter((rate) => !hasRateLapsed(rate, getBogotaDate()));
   return keyBy(currentRates, 'kind');
 }

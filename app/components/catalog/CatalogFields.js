@@ -1,9 +1,20 @@
+import Car from 'lucide-react-native/icons/car';
+import Motorbike from 'lucide-react-native/icons/motorbike';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCities, useMakes, useModels } from '../../hooks/catalog';
 import { useDebouncedValue } from '../../hooks/debouncedValue';
-import { PickerField } from '../forms';
+import { ChoiceField, PickerField } from '../forms';
+
+export function VehicleTypeField(props) {
+  const { t } = useTranslation();
+  const options = [
+    { value: 'car', label: t('common.vehicleTypes.car'), icon: Car },
+    { value: 'motorcycle', label: t('common.vehicleTypes.motorcycle'), icon: Motorbike },
+  ];
+  return <ChoiceField options={options} {...props} />;
+}
 
 export function MakeField({ vehicleType, ...props }) {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ COLUMNS = {
     "code": Column(("codigo municipio", "codigo del municipio", "cod mpio")),
     "name": Column(("nombre municipio", "nombre del municipio", "nom mpio"), "municipio"),
 }
-MAX_NAME_LENGTH = 80
+NAME_PATTERN = re.compile(r"[A-Za-zÀ-ÿ][A-Za-zÀ-ÿ .,'()-]{0,79}")
 # "San José de la Montaña", but "Santa Rosa del Sur" and "El Carmen de Viboral".
 PARTICLE_PATTERN = re.compile(r"(?<= )(?:De(?: L(?:a|as|os))?|Del|Y)(?= )")
 
@@ -63,7 +63,7 @@ def _parse_city(row: Row, departments: dict[str, str]) -> City:
     if code[:2] not in departments:
         raise InvalidRowError(f"code {code} does not start with a department's code")
     name = " ".join(unicodedata.normalize("NFC", row["name"]).split()).title()
-    if not (0 < len(name) <= MAX_NAME_LENGTH and name.isprintable()):
-        raise InvalidRowError(f"name must have 1 to {MAX_NAME_LENGTH} printable characters")
+    if not NAME_PATTERN.fullmatch(name):
+        raise InvalidRowError(f"name {row['name'][:80]!r} is not a place name of 1 to 80 letters")
     name = PARTICLE_PATTERN.sub(lambda particle: particle[0].lower(), name)
     return City(code=code, name=name, department=departments[code[:2]])

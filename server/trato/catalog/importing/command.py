@@ -33,7 +33,7 @@ class ImportCommand(BaseCommand, ABC):
                 counts = self.run_import(options)
                 transaction.set_rollback(options["dry_run"])
         except ImportFileError as error:
-            raise CommandError(f"{error}\nNothing was saved.") from None
+            raise CommandError(f"Nothing was saved. {error}") from None
         self.stdout.write(
             f"{counts.created} created, {counts.updated} updated, {counts.unchanged} unchanged."
         )

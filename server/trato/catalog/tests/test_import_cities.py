@@ -66,7 +66,8 @@ def test_dry_run_saves_nothing(import_cities):
     [
         ("04,04001,NINGUNO,MACONDO", "row 3: code 04001 does not start with a department's code"),
         ("05,004,ANTIOQUIA,ABRIAQUÍ", "row 3: code '004' reads as 4"),
-        ("05,05004,ANTIOQUIA,", "row 3: name must have 1 to 80 printable characters"),
+        ("05,05004,ANTIOQUIA,", "row 3: name '' is not a place name"),
+        ("05,05004,ANTIOQUIA,<b>ABRIAQUÍ</b>", "row 3: name '<b>ABRIAQUÍ</b>' is not a place name"),
         ("05,05002,ANTIOQUIA,ABRIAQUÍ", "row 3: code 05002 is already used by Abejorral"),
     ],
 )
