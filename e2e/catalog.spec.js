@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { expect, test } from '@playwright/test';
 
 import { callApi, createSession } from './support/api';

@@ -2,8 +2,8 @@ import { OperatorCatalogScreen } from '../../screens/operator/OperatorCatalogScr
 import { OperatorMakeScreen } from '../../screens/operator/OperatorMakeScreen';
 import { OperatorPriceReferencesScreen } from '../../screens/operator/OperatorPriceReferencesScreen';
 import { OperatorRatesScreen } from '../../screens/operator/OperatorRatesScreen';
-import { ServicesScreen } from '../../screens/services/ServicesScreen';
-import { TransferCostScreen } from '../../screens/services/TransferCostScreen';
+import { ServicesScreen } from '../../screens/tools/ServicesScreen';
+import { TransferCostScreen } from '../../screens/tools/TransferCostScreen';
 
 export const catalogRoutes = [
   { name: 'Services', path: 'services', component: ServicesScreen, isPublic: true },

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { ServicesScreen } from '../../../app/screens/services/ServicesScreen';
-import { TransferCostScreen } from '../../../app/screens/services/TransferCostScreen';
+import { ServicesScreen } from '../../../app/screens/tools/ServicesScreen';
+import { TransferCostScreen } from '../../../app/screens/tools/TransferCostScreen';
 import { renderScreen } from '../../support/renderScreen';
 import { createPage, server } from '../../support/server';
 

@@ -23,7 +23,7 @@ import {
   Text,
 } from '../../components/base';
 import { Screen } from '../../components/navigation';
-import { FraudList } from '../../components/services/FraudList';
+import { FraudList } from '../../components/tools/FraudList';
 import { RUNT_URL, SIMIT_URL } from '../../config/links';
 import { useOpenLink } from '../../hooks/links';
 
