@@ -77,6 +77,7 @@ RATE_LIMITS = {
     "bid": (120, 3600),
     "question": (20, 3600),
     "report": (10, 3600),
+    "partner_application": (5, 86400),
     "inquiry": (20, 3600),
     "consignment_request": (20, 3600),
     "dealer_opt_in": (20, 3600),

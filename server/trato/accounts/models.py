@@ -67,6 +67,11 @@ class User(BaseModel):
         )
         indexes = (
             models.Index(fields=["role"], condition=Q(role="operator"), name="user_operators"),
+            models.Index(
+                fields=["suspended_at", "id"],
+                condition=Q(suspended_at__isnull=False),
+                name="user_suspended",
+            ),
         )
 
     @property

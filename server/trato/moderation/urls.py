@@ -1,3 +1,15 @@
-from django.urls import URLPattern
+from trato.moderation.api import (
+    operator_reports,
+    partner_applications,
+    partners,
+    reporting,
+    summary,
+)
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = [
+    *operator_reports.urlpatterns,
+    *partner_applications.urlpatterns,
+    *partners.urlpatterns,
+    *reporting.urlpatterns,
+    *summary.urlpatterns,
+]
