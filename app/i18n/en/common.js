@@ -93,6 +93,7 @@ export const common = {
     blank: 'Fill this in.',
     null: 'Fill this in.',
     invalid: 'Check this value.',
+    invalid_cursor: 'The list changed. Refresh it to continue.',
     choose_one: 'Choose an option.',
     invalid_choice: 'Choose an option.',
     does_not_exist: 'That option no longer exists. Choose another.',

@@ -93,6 +93,7 @@ export const common = {
     blank: 'Completa este dato.',
     null: 'Completa este dato.',
     invalid: 'Revisa este dato.',
+    invalid_cursor: 'La lista cambió. Actualízala para seguir.',
     choose_one: 'Elige una opción.',
     invalid_choice: 'Elige una opción.',
     does_not_exist: 'Esa opción ya no existe. Elige otra.',

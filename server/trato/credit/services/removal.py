@@ -21,7 +21,10 @@ def cancel_open_application(*, user: User) -> None:
 @transaction.atomic
 def erase_credit_data(*, user: User) -> None:
     """Delete the user's applications with their finances and replies, and release their rows."""
+    # An advisor's message often holds their own name or phone.
+    response_ids = list(LenderResponse.objects.filter(advisor=user).values_list("id", flat=True))
     release_advisor_responses(advisor=user)
+    LenderResponse.objects.filter(id__in=response_ids).update(message="")
     for application in _lock_applications(
         user.credit_applications.exclude(status=CreditApplication.Status.CANCELLED)
     ):
