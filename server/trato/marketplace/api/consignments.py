@@ -36,17 +36,9 @@ class ConsignmentOverviewSerializer(serializers.Serializer[Any]):
     consignment = ConsignmentSerializer(allow_null=True, help_text="The latest request.")
 
 
-class ShowroomVehicleSerializer(VehicleSummarySerializer):
-    model_name = serializers.CharField(source="model.full_name")
-
-    class Meta:
-        model = Listing
-        fields = (*VehicleSummarySerializer.Meta.fields, "model_name", "year")
-
-
 class ShowroomEntrySerializer(serializers.Serializer[Consignment]):
     id = serializers.UUIDField()
-    listing = ShowroomVehicleSerializer()
+    listing = VehicleSummarySerializer()
 
 
 class ShowroomView(ListAPIView[Consignment]):

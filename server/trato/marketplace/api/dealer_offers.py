@@ -29,6 +29,7 @@ class DealerOptInSerializer(serializers.Serializer[Listing]):
     listing = VehicleSummarySerializer(source="*")
     is_enabled = serializers.BooleanField(source="dealer_offers_enabled")
     is_eligible = serializers.BooleanField(source="is_eligible_for_dealer_offers")
+    is_for_sale = serializers.BooleanField()
     is_in_showroom = serializers.BooleanField()
     available_at = serializers.DateTimeField(source="dealer_offers_available_at", allow_null=True)
 

@@ -1,0 +1,116 @@
+import Gavel from 'lucide-react-native/icons/gavel';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../context/ToastContext';
+import { formatPesos } from '../../domain/money';
+import { useFirmOffers, useWithdrawDealerOffer } from '../../hooks/dealerOffers';
+import { formatTimeAgo } from '../../i18n/dates';
+import { Button, Caption, Card, Column, Divider, Row, Text } from '../base';
+import { ConfirmSheet, EmptyState, PagedList } from '../feedback';
+import { VehicleRow } from '../listings/VehicleRow';
+import { OfferSheet } from './OfferSheet';
+import { OfferStatus } from './OfferStatus';
+import { IntroductionButton } from './ReceivedOfferCard';
+import { VehicleLink } from './VehicleLink';
+
+/** The firm's offers that have `status`. */
+export function FirmOfferList({ status, onViewVehicles }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const query = useFirmOffers(status);
+  const withdrawOffer = useWithdrawDealerOffer();
+  const [offerToRevise, setOfferToRevise] = useState(null);
+  const [offerToWithdraw, setOfferToWithdraw] = useState(null);
+
+  async function confirmWithdrawal() {
+    await withdrawOffer.mutateAsync(offerToWithdraw.id);
+    toast.showSuccess(t('dealer.desk.withdrawn'));
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        renderItem={({ item: offer }) => (
+          <FirmOfferCard
+            offer={offer}
+            onRevise={() => setOfferToRevise(offer)}
+            onWithdraw={() => setOfferToWithdraw(offer)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={Gavel}
+            title={t(`dealer.desk.empty.${status}.title`)}
+            message={t(`dealer.desk.empty.${status}.message`)}
+            actionLabel={t('dealer.desk.viewVehicles')}
+            onAction={onViewVehicles}
+          />
+        }
+      />
+      {offerToRevise && (
+        <OfferSheet
+          listing={offerToRevise.listing}
+          openOffer={offerToRevise}
+          onClose={() => setOfferToRevise(null)}
+        />
+      )}
+      {offerToWithdraw && (
+        <ConfirmSheet
+          isDestructive
+          title={t('dealer.desk.withdrawTitle')}
+          message={t('dealer.desk.withdrawMessage')}
+          confirmLabel={t('dealer.desk.withdrawConfirm')}
+          onConfirm={confirmWithdrawal}
+          onClose={() => setOfferToWithdraw(null)}
+        >
+          <VehicleRow
+            vehicle={offerToWithdraw.listing}
+            subtitle={formatPesos(offerToWithdraw.amount)}
+          />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}
+
+function FirmOfferCard({ offer, onRevise, onWithdraw }) {
+  const { t } = useTranslation();
+  return (
+    <Card testID="card">
+      <VehicleLink listing={offer.listing} />
+      <Divider />
+      <Column>
+        <Row justify="space-between" gap="xs" wrap>
+          <Text variant="subheading">{formatPesos(offer.amount)}</Text>
+          <OfferStatus status={offer.status} validUntil={offer.valid_until} />
+        </Row>
+        <Caption>
+          {[offer.author_name, formatTimeAgo(offer.created_at)].filter(Boolean).join(' · ')}
+        </Caption>
+      </Column>
+      {offer.status === 'open' && (
+        <Row gap="sm">
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('dealer.desk.withdraw')}
+            onPress={onWithdraw}
+          />
+          <Button
+            isCompact
+            flex={1}
+            variant="secondary"
+            label={t('dealer.desk.revise')}
+            onPress={onRevise}
+          />
+        </Row>
+      )}
+      {offer.introduction_id && <IntroductionButton introductionId={offer.introduction_id} />}
+      {offer.status === 'chosen' && !offer.introduction_id && (
+        <Caption>{t('dealer.desk.handledByAuthor')}</Caption>
+      )}
+    </Card>
+  );
+}

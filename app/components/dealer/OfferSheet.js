@@ -1,0 +1,67 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../context/ToastContext';
+import {
+  calculateValidUntil,
+  dealerOfferSchema,
+  DEFAULT_VALIDITY_DAY_COUNT,
+  VALIDITY_DAY_COUNTS,
+} from '../../domain/dealerOffers';
+import { formatPesos } from '../../domain/money';
+import { useSubmitDealerOffer } from '../../hooks/dealerOffers';
+import { useValidatedForm } from '../../hooks/forms';
+import { formatDate } from '../../i18n/dates';
+import { Button, Notice } from '../base';
+import { Sheet } from '../feedback';
+import { AmountField, ChoiceField } from '../forms';
+import { VehicleRow } from '../listings/VehicleRow';
+
+/** Submits the firm's offer on `listing`, or revises its `openOffer`. */
+export function OfferSheet({ listing, openOffer, onClose }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const submitOffer = useSubmitDealerOffer();
+  const { control, ...form } = useValidatedForm({
+    schema: dealerOfferSchema,
+    defaultValues: { amount: openOffer?.amount ?? null, dayCount: DEFAULT_VALIDITY_DAY_COUNT },
+  });
+  const [amount, dayCount] = useWatch({ control, name: ['amount', 'dayCount'] });
+  const validUntil = calculateValidUntil(dayCount);
+
+  const sendOffer = form.submitWith(async () => {
+    await submitOffer.mutateAsync({ listingId: listing.id, amount, validUntil });
+    toast.showSuccess(t('dealer.desk.sent'));
+    onClose();
+  });
+
+  return (
+    <Sheet title={t(openOffer ? 'dealer.desk.revise' : 'dealer.desk.firmOffer')} onClose={onClose}>
+      <VehicleRow
+        vehicle={listing}
+        subtitle={`${t('dealer.desk.askingPrice')}: ${formatPesos(listing.asking_price)}`}
+      />
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('dealer.desk.amount')}
+        hint={openOffer && t('dealer.desk.replacesOffer')}
+      />
+      {amount > listing.asking_price && (
+        <Notice tone="warning" icon={TriangleAlert} message={t('dealer.desk.aboveAskingPrice')} />
+      )}
+      <ChoiceField
+        control={control}
+        name="dayCount"
+        label={t('dealer.desk.validity')}
+        hint={t('dealer.validUntil', { date: formatDate(validUntil) })}
+        options={VALIDITY_DAY_COUNTS.map((count) => ({
+          value: count,
+          label: t('dealer.desk.dayCount', { count }),
+        }))}
+      />
+      <Button label={t('dealer.desk.send')} isLoading={form.isSubmitting} onPress={sendOffer} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+
+import * as consignments from '../services/consignments';
+import { useApiMutation, usePagedQuery } from './api';
+
+const CHANGED_RESOURCES = ['consignments', 'my-listings', 'listings', 'dealer-offers'];
+
+export function useShowroom() {
+  return usePagedQuery({
+    queryKey: ['consignments', 'showroom'],
+    fetchFirstPage: consignments.fetchShowroom,
+    meta: { persist: true },
+  });
+}
+
+export function useConsignmentOverview(listingId) {
+  return useQuery({
+    queryKey: ['consignments', 'overview', listingId],
+    queryFn: () => consignments.fetchConsignmentOverview(listingId),
+  });
+}
+
+export function useOperatorConsignments(status) {
+  return usePagedQuery({
+    queryKey: ['consignments', 'operator', status],
+    fetchFirstPage: () => consignments.fetchOperatorConsignments(status),
+  });
+}
+
+export function useRequestConsignment() {
+  return useApiMutation(consignments.requestConsignment, CHANGED_RESOURCES);
+}
+
+export function useCancelConsignment() {
+  return useApiMutation(consignments.cancelConsignment, CHANGED_RESOURCES);
+}
+
+export function useDecideConsignment() {
+  return useApiMutation(consignments.decideConsignment, CHANGED_RESOURCES);
+}
+
+export function useMoveInShowroom() {
+  return useApiMutation(consignments.moveInShowroom, ['consignments']);
+}

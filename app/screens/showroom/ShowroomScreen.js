@@ -1,0 +1,89 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FlatGrid } from 'react-native-super-grid';
+
+import { Button, Caption, Column, IconButton, IconWell, Row, Text } from '../../components/base';
+import { EmptyState, PagedList } from '../../components/feedback';
+import { Header, Screen } from '../../components/navigation';
+import { ShowroomSkeleton, ShowroomTile } from '../../components/showroom/ShowroomTile';
+import { useSession } from '../../context/SessionContext';
+import { colors, radii, spacing } from '../../design-system/tokens';
+import { useShowroom } from '../../hooks/consignments';
+import { openRoute } from '../../navigation/openRoute';
+
+const MIN_TILE_WIDTH = 130;
+
+export function ShowroomScreen({ navigation }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { user } = useSession();
+  const query = useShowroom();
+  const inquiriesButton = user && (
+    <IconButton
+      icon={MessagesSquare}
+      label={t('dealer.inquiry.title')}
+      onPress={() => navigation.navigate('MyInquiries', undefined, { pop: true })}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title={t('dealer.showroom.title')} trailing={inquiriesButton} />}
+    >
+      <PagedList
+        query={query}
+        ListComponent={FlatGrid}
+        itemDimension={MIN_TILE_WIDTH}
+        spacing={spacing.md}
+        adjustGridToStyles
+        style={styles.grid}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        ListHeaderComponentStyle={styles.header}
+        header={<Banner />}
+        renderItem={({ item }) => <ShowroomTile listing={item.listing} />}
+        skeleton={<ShowroomSkeleton />}
+        empty={
+          <EmptyState
+            icon={Sparkles}
+            title={t('dealer.showroom.emptyTitle')}
+            message={t('dealer.showroom.emptyMessage')}
+            actionLabel={t('dealer.showroom.explore')}
+            onAction={() => openRoute(navigation, 'Explore')}
+          />
+        }
+        footer={
+          <Button
+            variant="link"
+            label={t('dealer.showroom.sellWithUs')}
+            onPress={() => navigation.navigate('ConsignmentInfo', undefined, { pop: true })}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function Banner() {
+  const { t } = useTranslation();
+  return (
+    <Row style={styles.banner}>
+      <IconWell icon={Sparkles} tone="gradient" />
+      <Column flex={1}>
+        <Text variant="bodyStrong">{t('dealer.showroom.bannerTitle')}</Text>
+        <Caption>{t('dealer.showroom.bannerMessage')}</Caption>
+      </Column>
+    </Row>
+  );
+}
+
+// The grid puts its spacing on the outer edges too, so the padding only completes the gutter.
+const styles = StyleSheet.create({
+  grid: { paddingTop: 0 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter - spacing.md },
+  header: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
+  banner: { padding: spacing.md + 2, borderRadius: radii.card, backgroundColor: colors.brandTint },
+});
