@@ -1,9 +1,5 @@
-/** Applies a live event to the cache: a listing's changes in place, anything else by refetch. */
-export function applyLiveEvent(queryClient, { resource, id, changes }) {
-  if (!changes) {
-    queryClient.invalidateQueries({ queryKey: [resource] });
-    return;
-  }
+/** Merges `changes` into the row `id` of every cached list and detail under `resource`. */
+export function patchCachedRow(queryClient, { resource, id, changes }) {
   const patchRow = (row) => (row?.id === id ? { ...row, ...changes } : row);
   const patchPage = (page) => ({ ...page, results: page.results.map(patchRow) });
 
@@ -13,14 +9,23 @@ export function applyLiveEvent(queryClient, { resource, id, changes }) {
       ? { ...data, pages: data.pages.map(patchPage) }
       : patchRow(data);
     queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
-
-    // The event lacks what the server derives from the price and the status.
-    const isDetail = data?.id === id;
-    if (
-      isDetail &&
-      (data.asking_price !== changes.asking_price || data.status !== changes.status)
-    ) {
-      queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
-    }
   }
+}
+
+/** Applies a live event to the cache: a listing's changes in place, anything else by refetch. */
+export function applyLiveEvent(queryClient, { resource, id, changes }) {
+  if (!changes) {
+    queryClient.invalidateQueries({ queryKey: [resource] });
+    return;
+  }
+  // The event lacks what the server derives from the price and the status.
+  const outdatedDetails = queryClient
+    .getQueriesData({ queryKey: [resource] })
+    .filter(
+      ([, data]) =>
+        data?.id === id &&
+        (data.asking_price !== changes.asking_price || data.status !== changes.status),
+    );
+  patchCachedRow(queryClient, { resource, id, changes });
+  outdatedDetails.forEach(([queryKey]) => queryClient.invalidateQueries({ queryKey, exact: true }));
 }

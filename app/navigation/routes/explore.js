@@ -1,1 +1,14 @@
-export const exploreRoutes = [];
+import { MyBidsScreen } from '../../screens/bids/MyBidsScreen';
+import { FavouritesScreen } from '../../screens/explore/FavouritesScreen';
+import { ListingDetailScreen } from '../../screens/explore/ListingDetailScreen';
+
+export const exploreRoutes = [
+  {
+    name: 'ListingDetail',
+    path: 'listings/:listingId',
+    component: ListingDetailScreen,
+    isPublic: true,
+  },
+  { name: 'MyBids', path: 'my-bids', component: MyBidsScreen },
+  { name: 'Favourites', path: 'favourites', component: FavouritesScreen },
+];

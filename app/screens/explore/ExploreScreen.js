@@ -1,8 +1,147 @@
+import { useScrollToTop } from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CarFront from 'lucide-react-native/icons/car-front';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen, TabHeader } from '../../components/navigation';
+import { Button, Column, SectionHeader } from '../../components/base';
+import { ActiveFilterChips } from '../../components/explore/ActiveFilterChips';
+import { CategoryChips } from '../../components/explore/CategoryChips';
+import { ExploreHeader } from '../../components/explore/ExploreHeader';
+import { FiltersSheet } from '../../components/explore/FiltersSheet';
+import { ListingCard, ListingCardsSkeleton } from '../../components/explore/ListingCard';
+import { ProtectionNote } from '../../components/explore/ProtectionNote';
+import { SearchPill } from '../../components/explore/SearchPill';
+import { SortSheet } from '../../components/explore/SortSheet';
+import { EmptyState, PagedList } from '../../components/feedback';
+import { Screen } from '../../components/navigation';
+import { spacing } from '../../design-system/tokens';
+import {
+  buildListingParams,
+  DEFAULT_ORDERING,
+  EMPTY_FILTERS,
+  listActiveFilterGroups,
+} from '../../domain/exploreFilters';
+import { useDebouncedValue } from '../../hooks/debouncedValue';
+import { useExploreListings, useLiveListingWindow } from '../../hooks/explore';
+import { openRoute } from '../../navigation/openRoute';
 
-export function ExploreScreen() {
+const PROTECTION_NOTE_INDEX = 1;
+
+export function ExploreScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Explore')} />} />;
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [vehicleType, setVehicleType] = useState();
+  const [ordering, setOrdering] = useState(DEFAULT_ORDERING);
+  const [openSheet, setOpenSheet] = useState(null);
+
+  const appliedSearch = useDebouncedValue(search);
+  const appliedFilters = useDebouncedValue(filters);
+  const params = useMemo(
+    () =>
+      buildListingParams({ filters: appliedFilters, search: appliedSearch, vehicleType, ordering }),
+    [appliedFilters, appliedSearch, vehicleType, ordering],
+  );
+  const listings = useExploreListings(params);
+  const trackViewableItems = useLiveListingWindow(listings.data);
+  const isNarrowed = Object.keys(params).some((name) => name !== 'ordering');
+
+  const listRef = useRef(null);
+  const serializedParams = JSON.stringify(params);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [serializedParams]);
+
+  function clearSearch() {
+    setSearch('');
+    setFilters(EMPTY_FILTERS);
+    setVehicleType(undefined);
+  }
+
+  const listHeader = (
+    <Column gap="xs">
+      <CategoryChips vehicleType={vehicleType} onChange={setVehicleType} />
+      <ActiveFilterChips filters={filters} onChange={setFilters} />
+      <SectionHeader
+        title={t(`explore.orderings.${ordering}`)}
+        trailing={
+          <Button
+            variant="link"
+            isCompact
+            icon={ArrowUpDown}
+            label={t('explore.sort')}
+            onPress={() => setOpenSheet('sort')}
+          />
+        }
+      />
+    </Column>
+  );
+
+  const emptyState = isNarrowed ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('explore.noResultsTitle')}
+      message={t('explore.noResultsMessage')}
+      actionLabel={t('explore.noResultsAction')}
+      onAction={clearSearch}
+    />
+  ) : (
+    <EmptyState
+      icon={CarFront}
+      title={t('explore.emptyTitle')}
+      message={t('explore.emptyMessage')}
+      actionLabel={t('explore.emptyAction')}
+      onAction={() => openRoute(navigation, 'Sell')}
+    />
+  );
+
+  return (
+    <Screen isScrollable={false} header={<ExploreHeader />}>
+      <SearchPill
+        value={search}
+        onChangeText={setSearch}
+        filterCount={listActiveFilterGroups(filters).length}
+        onOpenFilters={() => setOpenSheet('filters')}
+      />
+      <PagedList
+        ref={listRef}
+        query={listings}
+        gap="gutter"
+        header={listHeader}
+        ListHeaderComponentStyle={styles.listHeader}
+        empty={emptyState}
+        skeleton={<ListingCardsSkeleton />}
+        renderItem={renderListing}
+        initialNumToRender={4}
+        windowSize={9}
+        onViewableItemsChanged={trackViewableItems}
+      />
+      {openSheet === 'filters' && (
+        <FiltersSheet
+          filters={filters}
+          vehicleType={vehicleType}
+          onChange={setFilters}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'sort' && (
+        <SortSheet ordering={ordering} onChange={setOrdering} onClose={() => setOpenSheet(null)} />
+      )}
+    </Screen>
+  );
 }
+
+function renderListing({ item, index }) {
+  return (
+    <Column gap="gutter">
+      <ListingCard listing={item} />
+      {index === PROTECTION_NOTE_INDEX && <ProtectionNote />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ listHeader: { marginBottom: -spacing.lg } });

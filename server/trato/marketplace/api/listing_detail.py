@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.urls import path
@@ -20,6 +19,7 @@ from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import Listing, Photo
 from trato.marketplace.selectors.public_listings import get_listing_detail
 from trato.pricing.rating import PriceRating
+from trato.pricing.serializers import BandPricesSerializer
 
 
 class PublicPhotoSerializer(serializers.ModelSerializer[Photo]):
@@ -44,12 +44,6 @@ class PublicLegalDeclarationSerializer(serializers.ModelSerializer[Listing]):
             "roadworthiness_expires_on",
         )
         read_only_fields = fields
-
-
-class ListingGuidePricesSerializer(serializers.Serializer[Any]):
-    fast = serializers.IntegerField()
-    balanced = serializers.IntegerField()
-    patient = serializers.IntegerField()
 
 
 class ListingDetailSerializer(VehicleSummarySerializer):
@@ -96,7 +90,7 @@ class ListingDetailSerializer(VehicleSummarySerializer):
         """A motorcycle's plate ends in a letter, which is skipped."""
         return [character for character in listing.plate if character.isdigit()][-1]
 
-    @extend_schema_field(ListingGuidePricesSerializer(allow_null=True))
+    @extend_schema_field(BandPricesSerializer(allow_null=True))
     def get_guide_prices(self, listing: Listing) -> dict[str, int] | None:
         return calculate_guide_prices(vars(listing))
 

@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
+
+import { useLiveListings } from '../context/LiveContext';
+import { useToast } from '../context/ToastContext';
+import { formatPesos } from '../domain/money';
+import { fetchListingDetail, fetchListings } from '../services/explore';
+import { usePagedQuery } from './api';
+
+const LIVE_BLOCK_SIZE = 20;
+
+export function useExploreListings(params) {
+  return usePagedQuery({
+    queryKey: ['listings', 'explore', params],
+    fetchFirstPage: () => fetchListings(params),
+    meta: { persist: true, isPinned: Object.keys(params).length === 0 },
+  });
+}
+
+export function useListingDetail(listingId) {
+  useLiveListings([listingId]);
+  return useQuery({
+    queryKey: ['listings', 'detail', listingId],
+    queryFn: () => fetchListingDetail(listingId),
+    meta: { persist: true },
+  });
+}
+
+/**
+ * Watches the block of `listings` in view and the block on each side, so that the subscription
+ * changes once a block and not at every scrolled card. Returns the list's `onViewableItemsChanged`.
+ */
+export function useLiveListingWindow(listings = []) {
+  const [blockIndex, setBlockIndex] = useState(0);
+  const startIndex = Math.max(0, blockIndex - 1) * LIVE_BLOCK_SIZE;
+  useLiveListings(listings.slice(startIndex, startIndex + 3 * LIVE_BLOCK_SIZE).map(({ id }) => id));
+
+  return useCallback(({ viewableItems }) => {
+    setBlockIndex(Math.floor((viewableItems[0]?.index ?? 0) / LIVE_BLOCK_SIZE));
+  }, []);
+}
+
+export function useShareListing() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  return ({ title, asking_price: price, share_url: url }) => {
+    const message = t('explore.detail.shareMessage', { title, price: formatPesos(price), url });
+    return Share.share({ message }).catch(() => toast.showError(t('explore.detail.shareFailed')));
+  };
+}
