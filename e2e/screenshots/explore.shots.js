@@ -1,0 +1,158 @@
+import { callApi, createSeededSession, createSession } from '../support/api';
+import { getButton, getInput, getText, openApp, pickOption } from '../support/app';
+import { findListingCard, getCard } from '../support/explore';
+import { answerRequests, expect, failRequests, stallRequests, test } from '../support/screenshots';
+import { apiUrl } from '../support/stack';
+
+const EXPLORE_URL = /\/listings(\?|$)/;
+const DETAIL_URL = /\/listings\/[\w-]+$/;
+const EMPTY_PAGE = { next: null, results: [] };
+
+async function fetchSeededDetail() {
+  const card = await findListingCard(
+    ({ bid_count: bidCount, price_rating: rating }) => bidCount > 1 && rating === 'good',
+  );
+  return callApi('GET', `/listings/${card.id}`);
+}
+
+test('explore', async ({ page, capture }) => {
+  await openApp(page);
+  await expect(getText(page, 'Un trato con menos riesgo')).toBeVisible();
+  await capture('explore-list-loaded');
+  await getText(page, 'Un trato con menos riesgo').scrollIntoViewIfNeeded();
+  await capture('explore-list-scrolled');
+
+  await getButton(page, 'Ordenar').click();
+  await capture('explore-sort');
+  await page.getByRole('radio', { name: 'Menor precio' }).click();
+  await getButton(page, 'Filtros').click();
+  await pickOption(page, 'Marca', 'Toyota');
+  await getInput(page, 'Precio hasta').fill('200.000.000');
+  await getInput(page, 'Año desde').fill('2018');
+  await getInput(page, 'Año hasta').fill('2015');
+  await getButton(page, 'Ver resultados').click();
+  await capture('explore-filters-error');
+  await getInput(page, 'Año hasta').fill('');
+  await getButton(page, 'Ver resultados').click();
+  await expect(getCard(page, 'Toyota').first()).toBeVisible();
+  await capture('explore-list-filtered');
+
+  await getInput(page, 'Buscar').fill('ferrari');
+  await expect(getText(page, 'No encontramos vehículos así')).toBeVisible();
+  await capture('explore-list-no-results');
+  await getButton(page, 'Ver todos los vehículos').click();
+  await expect(getText(page, 'Un trato con menos riesgo')).toBeVisible();
+  await page.context().setOffline(true);
+  await capture('explore-list-offline');
+});
+
+for (const [name, path, url] of [
+  ['list', '/explore', EXPLORE_URL],
+  ['detail', '/listings/unknown', DETAIL_URL],
+  ['my-bids', '/my-bids', /\/me\/bids/],
+  ['favourites', '/favourites', /\/me\/favourites/],
+]) {
+  test(`${name} without data`, async ({ page, capture }) => {
+    const session = await createSession();
+    await stallRequests(page, url);
+    await openApp(page, { path, session });
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture(`explore-${name}-loading`);
+
+    await failRequests(page, url);
+    await page.reload();
+    await expect(getButton(page, 'Reintentar')).toBeVisible();
+    await capture(`explore-${name}-error`);
+
+    await page.unroute(url);
+    if (name === 'list') await answerRequests(page, url, EMPTY_PAGE);
+    await getButton(page, 'Reintentar').click();
+    await expect(getButton(page, name === 'list' ? 'Vender mi vehículo' : 'Explorar vehículos')).toBeVisible();
+    await capture(`explore-${name}-empty`);
+  });
+}
+
+test('listing detail and bid', async ({ page, capture }) => {
+  const listing = await fetchSeededDetail();
+  await openApp(page, { path: `/listings/${listing.id}`, session: await createSession() });
+  await expect(getButton(page, 'Ofertar')).toBeVisible();
+  await capture('explore-detail-loaded');
+  await page.getByRole('button', { name: /^Foto 1 de/ }).click();
+  await capture('explore-detail-photo');
+  await getButton(page, 'Cerrar').click();
+  await getButton(page, 'Abrir el RUNT').scrollIntoViewIfNeeded();
+  await capture('explore-detail-papers');
+  await getButton(page, 'Reportar publicación').scrollIntoViewIfNeeded();
+  await capture('explore-detail-end');
+
+  await getButton(page, 'Ofertar').click();
+  await capture('explore-bid-amount');
+  await getInput(page, 'Valor de tu oferta').fill(String(listing.top_bid_amount + 50_000));
+  await getButton(page, 'Revisar oferta').click();
+  await capture('explore-bid-error');
+  await page.getByRole('radio', { name: '+ 1 millón' }).click();
+  await getButton(page, 'Revisar oferta').click();
+  await capture('explore-bid-confirm');
+  await page.context().setOffline(true);
+  await getButton(page, 'Enviar oferta').click();
+  await capture('explore-bid-offline');
+});
+
+test('listing detail variants', async ({ page, capture }) => {
+  const listing = await fetchSeededDetail();
+  const variants = {
+    suspicious: {
+      price_rating: 'suspicious',
+      asking_price: listing.guide_prices.balanced / 2,
+      top_bid_amount: 0,
+      bid_count: 0,
+    },
+    outbid: { own_bid_amount: listing.top_bid_amount - 500_000 },
+    owner: { is_owner: true },
+    showroom: { is_in_showroom: true },
+    sold: { status: 'sold' },
+    'limit-reached': {
+      title: 'Mercedes-Benz Clase GLE Coupé 2026',
+      asking_price: 1_500_000_000,
+      top_bid_amount: 2_250_000_000,
+      min_bid_amount: 2_250_100_001,
+      max_bid_amount: 2_250_000_000,
+      price_rating: 'high',
+    },
+  };
+  for (const [name, changes] of Object.entries(variants)) {
+    await answerRequests(page, DETAIL_URL, { ...listing, ...changes });
+    await openApp(page, { path: `/listings/${listing.id}` });
+    await expect(getButton(page, 'Compartir')).toBeVisible();
+    await capture(`explore-detail-${name}`);
+  }
+});
+
+test('my bids', async ({ page, capture }) => {
+  await openApp(page, { path: '/my-bids', session: await createSeededSession('buyer') });
+  await expect(getButton(page, 'Retirar').first()).toBeVisible();
+  await capture('explore-my-bids-loaded');
+  await getButton(page, 'Ver el trato').first().scrollIntoViewIfNeeded();
+  await capture('explore-my-bids-accepted');
+  await getButton(page, 'Retirar').first().click();
+  await capture('explore-my-bids-withdraw');
+});
+
+test('favourites', async ({ page, capture }) => {
+  const session = await createSession();
+  for (const vehicleType of ['motorcycle', 'car']) {
+    const card = await findListingCard(({ vehicle_type: type }) => type === vehicleType);
+    await callApi('PUT', `/me/favourites/${card.id}`, { session });
+  }
+  await openApp(page, { path: '/favourites', session });
+  await expect(getText(page, 'Te avisamos cuando alguno baje de precio.')).toBeVisible();
+  await capture('explore-favourites-loaded');
+});
+
+test('shared page', async ({ page, capture }) => {
+  await page.goto((await fetchSeededDetail()).share_url);
+  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
+  await capture('explore-shared-page-loaded');
+  await page.goto(`${apiUrl}/l/00000000-0000-0000-0000-000000000000`);
+  await capture('explore-shared-page-unavailable');
+});
