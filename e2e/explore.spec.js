@@ -68,7 +68,9 @@ test("another buyer's bid appears without a reload", async ({ page }) => {
   const listing = await publishListing();
   const subscription = page
     .waitForEvent('websocket', (socket) => socket.url().endsWith('/live'))
-    .then((socket) => socket.waitForEvent('framesent', ({ payload }) => payload.includes(listing.id)));
+    .then((socket) =>
+      socket.waitForEvent('framesent', ({ payload }) => payload.includes(listing.id)),
+    );
   await openListing(page, listing);
   await expect(getText(page, 'Precio · Sin ofertas')).toBeVisible();
   await subscription;
@@ -116,7 +118,7 @@ test('a saved listing appears in Favourites', async ({ page }) => {
 });
 
 test('a price far below the guide is a fraud warning', async ({ page }) => {
-  await openListing(page, await publishListing({ asking_price: 20_000_000 }));
+  await openListing(page, await publishListing({ year: 2020, asking_price: 20_000_000 }));
 
   await expect(getText(page, 'Cuidado: podría ser una estafa')).toBeVisible();
 });

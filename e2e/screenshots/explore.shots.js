@@ -6,6 +6,7 @@ import { apiUrl } from '../support/stack';
 
 const EXPLORE_URL = /\/listings(\?|$)/;
 const DETAIL_URL = /\/listings\/[\w-]+$/;
+const UNKNOWN_ID = '00000000-0000-0000-0000-000000000000';
 const EMPTY_PAGE = { next: null, results: [] };
 
 async function fetchSeededDetail() {
@@ -48,7 +49,7 @@ test('explore', async ({ page, capture }) => {
 
 for (const [name, path, url] of [
   ['list', '/explore', EXPLORE_URL],
-  ['detail', '/listings/unknown', DETAIL_URL],
+  ['detail', `/listings/${UNKNOWN_ID}`, DETAIL_URL],
   ['my-bids', '/my-bids', /\/me\/bids/],
   ['favourites', '/favourites', /\/me\/favourites/],
 ]) {
@@ -67,7 +68,9 @@ for (const [name, path, url] of [
     await page.unroute(url);
     if (name === 'list') await answerRequests(page, url, EMPTY_PAGE);
     await getButton(page, 'Reintentar').click();
-    await expect(getButton(page, name === 'list' ? 'Vender mi vehículo' : 'Explorar vehículos')).toBeVisible();
+    await expect(
+      getButton(page, name === 'list' ? 'Vender mi vehículo' : 'Explorar vehículos'),
+    ).toBeVisible();
     await capture(`explore-${name}-empty`);
   });
 }
@@ -151,8 +154,7 @@ test('favourites', async ({ page, capture }) => {
 
 test('shared page', async ({ page, capture }) => {
   await page.goto((await fetchSeededDetail()).share_url);
-  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
   await capture('explore-shared-page-loaded');
-  await page.goto(`${apiUrl}/l/00000000-0000-0000-0000-000000000000`);
+  await page.goto(`${apiUrl}/l/${UNKNOWN_ID}`);
   await capture('explore-shared-page-unavailable');
 });

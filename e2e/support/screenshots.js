@@ -23,7 +23,7 @@ export const test = baseTest.extend({
     });
 
     await provideFixture(async (name) => {
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await page.waitForFunction(loadEveryImage);
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({ path: `build/screenshots/${testInfo.project.name}/${name}.png` });
       expect.soft(await findSeriousViolations(page), name).toEqual([]);
@@ -32,6 +32,13 @@ export const test = baseTest.extend({
     expect(warnings).toEqual([]);
   },
 });
+
+/** Runs in the page. A lazy image that is off screen would never complete. */
+function loadEveryImage() {
+  const images = [...document.images];
+  images.forEach((image) => image.setAttribute('loading', 'eager'));
+  return images.every((image) => image.complete);
+}
 
 async function findSeriousViolations(page) {
   // That rule is about keyboard scrolling in a browser, which a phone does not have.

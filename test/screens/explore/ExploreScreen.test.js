@@ -51,7 +51,11 @@ describe('Explore', () => {
     const { emitLiveEvent } = await renderExplore({ cards: [createListingCard(), otherCard] });
     const formatKm = jest.spyOn(numbers, 'formatKm');
 
-    emitLiveEvent({ resource: 'listings', id: 'listing-2', changes: { top_bid_amount: 35_000_000 } });
+    emitLiveEvent({
+      resource: 'listings',
+      id: 'listing-2',
+      changes: { top_bid_amount: 35_000_000 },
+    });
 
     await screen.findByText('$ 35.000.000');
     expect(formatKm.mock.calls).toEqual([[90_000]]);
