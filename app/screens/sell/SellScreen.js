@@ -1,8 +1,106 @@
+import ChartLine from 'lucide-react-native/icons/chart-no-axes-combined';
+import FilePen from 'lucide-react-native/icons/file-pen-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button, ListGroup, ListRow, SectionHeader } from '../../components/base';
+import { PagedList, Sheet } from '../../components/feedback';
 import { Screen, TabHeader } from '../../components/navigation';
+import { DeleteListingSheet, ListingActions } from '../../components/sell/ListingActions';
+import { MyListingCard } from '../../components/sell/MyListingCard';
+import { SellPitch } from '../../components/sell/SellPitch';
+import { useSession } from '../../context/SessionContext';
+import { useRequireMember } from '../../context/SignInContext';
+import { useMyListings, useUnfinishedListing } from '../../hooks/myListings';
 
-export function SellScreen() {
+export function SellScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Sell')} />} />;
+  const { user } = useSession();
+  const requireMember = useRequireMember();
+  const listings = useMyListings();
+  const [selectedListing, setSelectedListing] = useState(null);
+  const isPitchShown = !user || listings.data?.length === 0;
+
+  const openForm = () => requireMember(() => navigation.navigate('VehicleForm'));
+  const shortcuts = <Shortcuts navigation={navigation} onContinue={openForm} />;
+  const pitch = <SellPitch onPublish={openForm} />;
+  const publishButton = (
+    <Button isCompact icon={Plus} label={t('sell.publish')} onPress={openForm} />
+  );
+  const header = (
+    <TabHeader title={t('common.tabs.Sell')} trailing={!isPitchShown && publishButton} />
+  );
+
+  if (!user) {
+    return (
+      <Screen header={header} gap="md">
+        {shortcuts}
+        {pitch}
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} isScrollable={false}>
+      <PagedList
+        query={listings}
+        header={
+          <>
+            {shortcuts}
+            {!isPitchShown && <SectionHeader title={t('sell.myListings')} />}
+          </>
+        }
+        empty={pitch}
+        renderItem={({ item }) => (
+          <MyListingCard listing={item} navigation={navigation} onOpenActions={setSelectedListing} />
+        )}
+      />
+      {selectedListing && (
+        <ActionSheets
+          listing={selectedListing}
+          navigation={navigation}
+          onClose={() => setSelectedListing(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Shortcuts({ navigation, onContinue }) {
+  const { t } = useTranslation();
+  const { value: unfinished } = useUnfinishedListing();
+  return (
+    <ListGroup>
+      {Boolean(unfinished?.plate) && (
+        <ListRow
+          icon={FilePen}
+          tone="warning"
+          title={t('sell.continueUnfinished')}
+          subtitle={[unfinished.plate, unfinished.model?.name].filter(Boolean).join(' · ')}
+          onPress={onContinue}
+        />
+      )}
+      <ListRow
+        icon={ChartLine}
+        title={t('sell.tool.question')}
+        subtitle={t('sell.tool.shortcutHint')}
+        onPress={() => navigation.navigate('PriceTool')}
+      />
+    </ListGroup>
+  );
+}
+
+function ActionSheets({ listing, navigation, onClose }) {
+  const [isDeleting, setIsDeleting] = useState(false);
+  if (isDeleting) return <DeleteListingSheet listing={listing} onClose={onClose} />;
+  return (
+    <Sheet title={listing.title} onClose={onClose}>
+      <ListingActions
+        listing={listing}
+        navigation={navigation}
+        onDelete={() => setIsDeleting(true)}
+        onDone={onClose}
+      />
+    </Sheet>
+  );
 }

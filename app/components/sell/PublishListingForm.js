@@ -1,0 +1,119 @@
+import FilePen from 'lucide-react-native/icons/file-pen-line';
+import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '../../context/DeviceContext';
+import { useToast } from '../../context/ToastContext';
+import { STEPS } from '../../domain/listingForm';
+import { formatPesos } from '../../domain/money';
+import { useDraftAutosave } from '../../hooks/forms';
+import { useListingForm } from '../../hooks/listingForm';
+import { openRoute } from '../../navigation/openRoute';
+import { Button, Notice, StepProgress } from '../base';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { ListingFormFrame } from './ListingFormFrame';
+
+/**
+ * The steps from plate to price. A new listing passes `saveUnfinished`, which keeps its values on
+ * the device, and `restoredValues` if it had any. A draft saved on the server passes `draft`.
+ */
+export function PublishListingForm({
+  navigation,
+  initialValues,
+  initialStep,
+  draft,
+  restoredValues,
+  saveUnfinished = noop,
+}) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { notifications } = useDevice();
+  const [isRestored, setIsRestored] = useState(Boolean(restoredValues));
+  const [isSavingDraft, setIsSavingDraft] = useState(false);
+  const [confirmation, setConfirmation] = useState(null);
+  const listingForm = useListingForm({
+    listing: draft,
+    defaultValues: restoredValues ?? initialValues,
+    initialStep,
+  });
+  const { form, step, stepIndex, goToStep, price } = listingForm;
+  const cancelAutosave = useDraftAutosave(form, saveUnfinished);
+  const isLastStep = step === STEPS.at(-1);
+
+  async function saveAndLeave(successMessage, overrides) {
+    const listing = await listingForm.saveListing(overrides);
+    cancelAutosave();
+    await saveUnfinished(null);
+    toast.showSuccess(listing.isRepeated ? t('errors.listing_exists') : successMessage);
+    if (listing.isRepeated) navigation.replace('ManageListing', { listingId: listing.id });
+    else openRoute(navigation, 'Sell');
+  }
+
+  async function publishListing() {
+    await saveAndLeave(t('sell.form.published'));
+    notifications.register();
+  }
+
+  async function saveDraft() {
+    setIsSavingDraft(true);
+    await saveAndLeave(t('sell.form.draftSaved'), { asking_price: null }).catch(form.showError);
+    setIsSavingDraft(false);
+  }
+
+  function goBack() {
+    if (stepIndex > 0) goToStep(STEPS[stepIndex - 1]);
+    else if (draft && !isEqual(form.getValues(), initialValues)) setConfirmation('leave');
+    else navigation.goBack();
+  }
+
+  function startOver() {
+    form.reset(initialValues);
+    setIsRestored(false);
+  }
+
+  const publishLabel =
+    price.asking_price > 0
+      ? t('sell.form.publishFor', { price: formatPesos(price.asking_price) })
+      : t('sell.publish');
+
+  return (
+    <ListingFormFrame
+      listingForm={listingForm}
+      navigation={navigation}
+      title={t(isLastStep ? 'sell.guide.title' : 'sell.form.title')}
+      subheader={<StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />}
+      notice={
+        isRestored && stepIndex === 0 && <RestoredNotice onPress={() => setConfirmation('reset')} />
+      }
+      submitLabel={isLastStep ? publishLabel : t('common.continue')}
+      onSubmit={isLastStep ? publishListing : () => goToStep(STEPS[stepIndex + 1])}
+      onBack={goBack}
+    >
+      {isLastStep && (
+        <Button
+          variant="link"
+          label={t('sell.form.saveDraft')}
+          isLoading={isSavingDraft}
+          onPress={saveDraft}
+        />
+      )}
+      {confirmation && (
+        <DiscardChangesSheet
+          onConfirm={confirmation === 'reset' ? startOver : () => navigation.goBack()}
+          onClose={() => setConfirmation(null)}
+        />
+      )}
+    </ListingFormFrame>
+  );
+}
+
+function RestoredNotice({ onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="brand" icon={FilePen} message={t('sell.form.restored')}>
+      <Button variant="link" isCompact label={t('sell.form.startOver')} onPress={onPress} />
+    </Notice>
+  );
+}

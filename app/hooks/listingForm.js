@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import {
+  findStepOfField,
+  getStepSchema,
+  resolvePrice,
+  STEPS,
+  toListingBody,
+} from '../domain/listingForm';
+import { useValidatedForm } from './forms';
+import { usePhotoUploads } from './listingPhotos';
+import { usePlateAvailability, useSaveListing } from './myListings';
+import { usePriceGuide } from './priceGuide';
+
+/** The state of the vehicle form. Only the current step is validated. `listing` is the edited one. */
+export function useListingForm({ listing, defaultValues, initialStep = STEPS[0] }) {
+  const [step, setStep] = useState(initialStep);
+  const [guideVehicle, setGuideVehicle] = useState(initialStep === 'price' ? defaultValues : null);
+  const guide = usePriceGuide(guideVehicle);
+  const prices = guide.data?.prices;
+  const form = useValidatedForm({ schema: getStepSchema(step, prices), defaultValues });
+  const uploads = usePhotoUploads(form);
+  const { mutateAsync: sendListing } = useSaveListing(listing?.id);
+  const [plate, priceBand, typedPrice] = useWatch({
+    control: form.control,
+    name: ['plate', 'price_band', 'asking_price'],
+  });
+  const price = resolvePrice({ price_band: priceBand, asking_price: typedPrice }, prices);
+
+  const isPublished = Boolean(listing?.published_at);
+  const { data: availability } = usePlateAvailability(step === 'plate' && !isPublished ? plate : '');
+  const duplicateListingId =
+    availability?.own_listing_id === listing?.id ? null : availability?.own_listing_id;
+
+  function goToStep(nextStep) {
+    const values = form.getValues();
+    // Forgets the previous step's submission, so that the next one shows no error while typing.
+    form.reset(values);
+    setGuideVehicle(nextStep === 'price' ? values : null);
+    setStep(nextStep);
+  }
+
+  /** `overrides` replace fields of the body. A refusal opens the step of the refused field. */
+  async function saveListing(overrides) {
+    const body = { ...toListingBody({ ...form.getValues(), ...price }, listing), ...overrides };
+    try {
+      return await sendListing(body);
+    } catch (error) {
+      const fieldName = error.code === 'plate_taken' ? 'plate' : error.errors?.[0].attr;
+      const invalidStep = findStepOfField(fieldName);
+      if (invalidStep) goToStep(invalidStep);
+      throw error;
+    }
+  }
+
+  return {
+    form,
+    step,
+    stepIndex: STEPS.indexOf(step),
+    goToStep,
+    saveListing,
+    uploads,
+    guide,
+    guideVehicle,
+    price,
+    isPublished,
+    plateStatus: {
+      plate,
+      isChecked: availability !== undefined,
+      isTaken: availability?.is_available === false,
+      duplicateListingId,
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import Car from 'lucide-react-native/icons/car';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Chip, Column, PageIntro, Row } from '../../components/base';
+import { QueryView } from '../../components/feedback';
+import { Header, Screen } from '../../components/navigation';
+import { NoPriceNotice, PriceBands, PriceBandsSkeleton, PriceBreakdown } from '../../components/sell/PriceGuide';
+import { MakeModelYearFields, UsageFields } from '../../components/sell/ValuationFields';
+import { useRequireMember } from '../../context/SignInContext';
+import { formatKm } from '../../domain/numbers';
+import { EMPTY_VALUATION, valuationSchema } from '../../domain/valuation';
+import { useValidatedForm } from '../../hooks/forms';
+import { useHardwareBack } from '../../hooks/hardwareBack';
+import { usePriceGuide } from '../../hooks/priceGuide';
+
+const VEHICLE_ICONS = { car: Car, motorcycle: Motorbike };
+
+export function PriceToolScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [vehicleType, setVehicleType] = useState('car');
+  const [valuation, setValuation] = useState(null);
+  const form = useValidatedForm({ schema: valuationSchema, defaultValues: EMPTY_VALUATION });
+
+  function changeVehicleType(nextType) {
+    if (nextType === vehicleType) return;
+    setVehicleType(nextType);
+    form.setValue('make', null);
+    form.setValue('model', null);
+  }
+
+  if (valuation) {
+    return (
+      <Valuation valuation={valuation} navigation={navigation} onBack={() => setValuation(null)} />
+    );
+  }
+  return (
+    <Screen
+      title={t('sell.guide.title')}
+      footer={<Button label={t('sell.tool.calculate')} onPress={form.submitWith(setValuation)} />}
+    >
+      <PageIntro title={t('sell.tool.question')} message={t('sell.tool.message')} />
+      <Row role="radiogroup" aria-label={t('sell.tool.vehicleType')} gap="sm">
+        {Object.entries(VEHICLE_ICONS).map(([type, icon]) => (
+          <Chip
+            key={type}
+            icon={icon}
+            label={t(`common.vehicleTypes.${type}`)}
+            isSelected={type === vehicleType}
+            onPress={() => changeVehicleType(type)}
+          />
+        ))}
+      </Row>
+      <MakeModelYearFields form={form} vehicleType={vehicleType} />
+      <UsageFields control={form.control} />
+    </Screen>
+  );
+}
+
+function Valuation({ valuation, navigation, onBack }) {
+  const { t } = useTranslation();
+  const requireMember = useRequireMember();
+  const query = usePriceGuide(valuation);
+  const { make, model, year, km } = valuation;
+  const openForm = () => requireMember(() => navigation.navigate('VehicleForm', { valuation }));
+  useHardwareBack(onBack);
+
+  return (
+    <Screen
+      header={<Header title={t('sell.guide.title')} onBack={onBack} />}
+      footer={<Button label={t('sell.tool.publish')} onPress={openForm} />}
+    >
+      <PageIntro title={`${make.name} ${model.name} ${year.name}`} message={formatKm(km)} />
+      <QueryView query={query} skeleton={<PriceBandsSkeleton />}>
+        {(guide) =>
+          guide.prices ? (
+            <Column gap="md">
+              <PriceBands prices={guide.prices} selectedBand="balanced" />
+              <PriceBreakdown guide={guide} vehicle={valuation} />
+            </Column>
+          ) : (
+            <NoPriceNotice guide={guide} />
+          )
+        }
+      </QueryView>
+      <Button variant="link" label={t('sell.tool.changeDetails')} onPress={onBack} />
+    </Screen>
+  );
+}
