@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -29,15 +29,21 @@ export function useListingForm({ listing, defaultValues, initialStep = STEPS[0] 
   const price = resolvePrice({ price_band: priceBand, asking_price: typedPrice }, prices);
 
   const isPublished = Boolean(listing?.published_at);
-  const { data: availability } = usePlateAvailability(step === 'plate' && !isPublished ? plate : '');
+  const { data: availability } = usePlateAvailability(
+    step === 'plate' && !isPublished ? plate : '',
+  );
   const duplicateListingId =
     availability?.own_listing_id === listing?.id ? null : availability?.own_listing_id;
 
+  // A submitted form validates on every keystroke, which the next step must not inherit.
+  const { reset, formState } = form;
+  useEffect(() => {
+    if (formState.isSubmitSuccessful) reset(undefined, { keepValues: true });
+  }, [formState.isSubmitSuccessful, reset]);
+
   function goToStep(nextStep) {
-    const values = form.getValues();
-    // Forgets the previous step's submission, so that the next one shows no error while typing.
-    form.reset(values);
-    setGuideVehicle(nextStep === 'price' ? values : null);
+    form.clearErrors();
+    setGuideVehicle(nextStep === 'price' ? form.getValues() : null);
     setStep(nextStep);
   }
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { AppState } from 'react-native';
 
 import { useDevice } from '../context/DeviceContext';
 import { isPhotoQueued, updatePhoto } from '../domain/listingPhotos';
@@ -14,6 +15,11 @@ export function usePhotoAccess(source) {
     queryFn: () => photoAdapter.isAccessDenied(source),
     staleTime: 0,
   });
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => refetch());
+    return () => subscription.remove();
+  }, [refetch]);
 
   async function requestAccess() {
     const isGranted = await photoAdapter.requestAccess(source);

@@ -38,7 +38,9 @@ export function CounterField({ control, name, label, hint, min, max }) {
 }
 
 function StepButton(props) {
-  return <IconButton variant="outlined" color={props.disabled ? 'inputBorder' : 'text'} {...props} />;
+  return (
+    <IconButton variant="outlined" color={props.disabled ? 'inputBorder' : 'text'} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({ value: { minWidth: 24 } });

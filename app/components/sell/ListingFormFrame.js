@@ -45,12 +45,12 @@ export function ListingFormFrame({
         </>
       }
       footer={
-          <Button
-            label={uploads.isUploading ? t('sell.photos.uploading') : submitLabel}
-            isDisabled={isBlocked || uploads.isUploading || guide.isLoading}
-            isLoading={form.isSubmitting}
-            onPress={form.submitWith(onSubmit)}
-          />
+        <Button
+          label={uploads.isUploading ? t('sell.photos.uploading') : submitLabel}
+          isDisabled={isBlocked || uploads.isUploading || guide.isLoading}
+          isLoading={form.isSubmitting}
+          onPress={form.submitWith(onSubmit)}
+        />
       }
     >
       {notice}

@@ -10,7 +10,18 @@ import { formatPesos } from '../../domain/money';
 import { formatKm, formatPercent } from '../../domain/numbers';
 import { PRICE_BANDS } from '../../domain/valuation';
 import { formatDate } from '../../i18n/dates';
-import { Caption, Card, Column, DetailRow, Divider, Heading, IconWell, Notice, Row, Text } from '../base';
+import {
+  Caption,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  Heading,
+  IconWell,
+  Notice,
+  Row,
+  Text,
+} from '../base';
 import { Skeleton, SkeletonGroup } from '../feedback';
 
 const BAND_ICONS = { fast: Zap, balanced: Scale, patient: Hourglass };
@@ -113,7 +124,11 @@ export function PriceBreakdown({ guide: { factors, sources }, vehicle }) {
       <Divider />
       <Heading variant="captionStrong">{t('sell.guide.sources')}</Heading>
       {sources.map(({ source, median_price: price, updated_at: date }) => (
-        <DetailRow key={source} label={`${source}\n${formatDate(date)}`} value={formatPesos(price)} />
+        <DetailRow
+          key={source}
+          label={`${source}\n${formatDate(date)}`}
+          value={formatPesos(price)}
+        />
       ))}
       <Divider />
       <Caption>{t('sell.guide.disclaimer')}</Caption>

@@ -1,7 +1,7 @@
 import FilePen from 'lucide-react-native/icons/file-pen-line';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../context/DeviceContext';
@@ -39,13 +39,12 @@ export function PublishListingForm({
     initialStep,
   });
   const { form, step, stepIndex, goToStep, price } = listingForm;
-  const cancelAutosave = useDraftAutosave(form, saveUnfinished);
+  const finishAutosave = useAutosaveUntilFinished(form, saveUnfinished);
   const isLastStep = step === STEPS.at(-1);
 
   async function saveAndLeave(successMessage, overrides) {
     const listing = await listingForm.saveListing(overrides);
-    cancelAutosave();
-    await saveUnfinished(null);
+    await finishAutosave();
     toast.showSuccess(listing.isRepeated ? t('errors.listing_exists') : successMessage);
     if (listing.isRepeated) navigation.replace('ManageListing', { listingId: listing.id });
     else openRoute(navigation, 'Sell');
@@ -107,6 +106,20 @@ export function PublishListingForm({
       )}
     </ListingFormFrame>
   );
+}
+
+/** Returns the function that deletes the unfinished values and ignores later saves. */
+function useAutosaveUntilFinished(form, saveUnfinished) {
+  const isFinishedRef = useRef(false);
+  const saveValues = useCallback(
+    (values) => !isFinishedRef.current && saveUnfinished(values),
+    [saveUnfinished],
+  );
+  useDraftAutosave(form, saveValues);
+  return () => {
+    isFinishedRef.current = true;
+    return saveUnfinished(null);
+  };
 }
 
 function RestoredNotice({ onPress }) {

@@ -7,7 +7,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Heading, IconButton, ListGroup, ListRow, Photo, PlateBadge, Row, Text } from '../../components/base';
+import {
+  Column,
+  Heading,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Photo,
+  PlateBadge,
+  Row,
+  Text,
+} from '../../components/base';
 import { CacheAge, QueryView, Skeleton, SkeletonGroup } from '../../components/feedback';
 import { Header, Screen } from '../../components/navigation';
 import { DeleteListingSheet, ListingActions } from '../../components/sell/ListingActions';

@@ -6,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chip, Column, PageIntro, Row } from '../../components/base';
 import { QueryView } from '../../components/feedback';
 import { Header, Screen } from '../../components/navigation';
-import { NoPriceNotice, PriceBands, PriceBandsSkeleton, PriceBreakdown } from '../../components/sell/PriceGuide';
+import {
+  NoPriceNotice,
+  PriceBands,
+  PriceBandsSkeleton,
+  PriceBreakdown,
+} from '../../components/sell/PriceGuide';
 import { MakeModelYearFields, UsageFields } from '../../components/sell/ValuationFields';
 import { useRequireMember } from '../../context/SignInContext';
 import { formatKm } from '../../domain/numbers';

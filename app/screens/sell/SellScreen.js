@@ -52,7 +52,11 @@ export function SellScreen({ navigation }) {
         }
         empty={pitch}
         renderItem={({ item }) => (
-          <MyListingCard listing={item} navigation={navigation} onOpenActions={setSelectedListing} />
+          <MyListingCard
+            listing={item}
+            navigation={navigation}
+            onOpenActions={setSelectedListing}
+          />
         )}
       />
       {selectedListing && (

@@ -29,7 +29,9 @@ function NewListingForm({ navigation, valuation }) {
       navigation={navigation}
       initialValues={{ ...EMPTY_LISTING_VALUES, city: user.city, ...valuation }}
       restoredValues={
-        unfinished?.plate ? { ...unfinished, photos: requeueExpiredPhotos(unfinished.photos) } : null
+        unfinished?.plate
+          ? { ...unfinished, photos: requeueExpiredPhotos(unfinished.photos) }
+          : null
       }
       saveUnfinished={saveValue}
     />

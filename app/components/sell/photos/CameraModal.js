@@ -64,7 +64,12 @@ export function CameraModal({ photoCount, onCapture, onClose }) {
               <View style={[styles.shutterCore, !isReady && styles.busy]} />
             </Touchable>
             <Column flex={1} align="flex-end">
-              <Button variant="secondary" isCompact label={t('sell.photos.done')} onPress={onClose} />
+              <Button
+                variant="secondary"
+                isCompact
+                label={t('sell.photos.done')}
+                onPress={onClose}
+              />
             </Column>
           </Row>
         </Column>

@@ -51,13 +51,19 @@ function PhotoTile({ photo, index, progress, onPress }) {
         <Photo url={photo.thumbnailUrl ?? photo.uri} style={styles.photo} />
         {!photo.id && (
           <Column align="center" justify="center" gap="xs" style={styles.overlay}>
-            {isQueued ? <ProgressBar progress={progress} /> : <Icon icon={CircleAlert} color="inverseText" />}
+            {isQueued ? (
+              <ProgressBar progress={progress} />
+            ) : (
+              <Icon icon={CircleAlert} color="inverseText" />
+            )}
             <Text variant="tag" color="inverseText">
               {isQueued ? formatPercent(progress * 100) : t('sell.photos.statuses.failed')}
             </Text>
           </Column>
         )}
-        {isCover && <Tag label={t('sell.photos.cover')} tone="brand" isOnPhoto style={styles.tag} />}
+        {isCover && (
+          <Tag label={t('sell.photos.cover')} tone="brand" isOnPhoto style={styles.tag} />
+        )}
       </Touchable>
     </View>
   );

@@ -20,7 +20,12 @@ export function PhotoSources({ photoCount, onAdd }) {
   const { photos: photoAdapter } = useDevice();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const sources = [
-    { name: 'camera', icon: Camera, ...usePhotoAccess('camera'), open: () => setIsCameraOpen(true) },
+    {
+      name: 'camera',
+      icon: Camera,
+      ...usePhotoAccess('camera'),
+      open: () => setIsCameraOpen(true),
+    },
     { name: 'gallery', icon: Images, ...usePhotoAccess('gallery'), open: pickImages },
   ];
   const allowedSources = sources.filter((source) => !source.isDenied);
