@@ -1,5 +1,5 @@
 from django.urls import path
 
-from trato.accounts.views import ProfileView
+from trato.account_deletion.views import AccountView
 
-urlpatterns = [path("me", ProfileView.as_view())]
+urlpatterns = [path("me", AccountView.as_view())]
