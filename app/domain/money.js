@@ -11,3 +11,8 @@ export function formatPesos(amount) {
 export function formatPesosInMillions(amount) {
   return `$\u00A0${formatDecimal(amount / 1_000_000, 1).replace(/,0$/, '')}\u00A0M`;
 }
+
+/** Keeps each "$" of a text from the server on the line of its amount. */
+export function joinPesoSigns(text) {
+  return text.replaceAll('$ ', '$\u00A0');
+}

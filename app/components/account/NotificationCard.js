@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../design-system/tokens';
+import { joinPesoSigns } from '../../domain/money';
 import { formatTimeAgo } from '../../i18n/dates';
 import { Caption, Card, Column, IconWell, Row, Text } from '../base';
 
@@ -36,8 +37,10 @@ export function NotificationCard({ notification, onPress }) {
           size={40}
         />
         <Column flex={1} gap="xs">
-          <Text variant={isUnread ? 'bodyStrong' : 'bodyMedium'}>{notification.title}</Text>
-          <Caption>{notification.body}</Caption>
+          <Text variant={isUnread ? 'bodyStrong' : 'bodyMedium'}>
+            {joinPesoSigns(notification.title)}
+          </Text>
+          <Caption>{joinPesoSigns(notification.body)}</Caption>
           <Text variant="tab" color="secondaryText">
             {formatTimeAgo(notification.created_at)}
           </Text>

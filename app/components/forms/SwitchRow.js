@@ -14,6 +14,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }) 
           onValueChange={onChange}
           disabled={isDisabled}
           thumbColor={colors.surface}
+          activeThumbColor={colors.surface}
           trackColor={{ false: colors.inputBorder, true: colors.brand }}
         />
       }
