@@ -1,8 +1,42 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { NotificationBell } from '../../components/account/NotificationBell';
+import { DealerVehicleList } from '../../components/dealer/DealerVehicleList';
+import { FirmOfferList } from '../../components/dealer/FirmOfferList';
+import { SectionChips } from '../../components/dealer/SectionChips';
 import { Screen, TabHeader } from '../../components/navigation';
+import { spacing } from '../../design-system/tokens';
 
 export function DealerScreen() {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Dealer')} />} />;
+  const [section, setSection] = useState('vehicles');
+  return (
+    <Screen
+      isScrollable={false}
+      header={<TabHeader title={t('common.tabs.Dealer')} trailing={<NotificationBell />} />}
+    >
+      <View style={styles.sections}>
+        <SectionChips
+          labels={t('dealer.desk.sections', { returnObjects: true })}
+          section={section}
+          onSelect={setSection}
+        />
+      </View>
+      {section === 'vehicles' ? (
+        <DealerVehicleList />
+      ) : (
+        <FirmOfferList
+          key={section}
+          status={section}
+          onViewVehicles={() => setSection('vehicles')}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});
