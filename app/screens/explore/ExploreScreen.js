@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CarFront from 'lucide-react-native/icons/car-front';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,36 +18,32 @@ import { SortSheet } from '../../components/explore/SortSheet';
 import { EmptyState, PagedList } from '../../components/feedback';
 import { Screen } from '../../components/navigation';
 import { spacing } from '../../design-system/tokens';
-import {
-  buildListingParams,
-  DEFAULT_ORDERING,
-  EMPTY_FILTERS,
-  listActiveFilterGroups,
-} from '../../domain/exploreFilters';
-import { useDebouncedValue } from '../../hooks/debouncedValue';
+import { listActiveFilterGroups } from '../../domain/exploreFilters';
 import { useExploreListings, useLiveListingWindow } from '../../hooks/explore';
+import { useListingSearch } from '../../hooks/listingSearch';
 import { openRoute } from '../../navigation/openRoute';
 
 const PROTECTION_NOTE_INDEX = 1;
 
 export function ExploreScreen({ navigation }) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState(EMPTY_FILTERS);
-  const [vehicleType, setVehicleType] = useState();
-  const [ordering, setOrdering] = useState(DEFAULT_ORDERING);
+  const {
+    search,
+    setSearch,
+    filters,
+    setFilters,
+    vehicleType,
+    setVehicleType,
+    ordering,
+    setOrdering,
+    params,
+    isNarrowed,
+    clearSearch,
+  } = useListingSearch();
   const [openSheet, setOpenSheet] = useState(null);
 
-  const appliedSearch = useDebouncedValue(search);
-  const appliedFilters = useDebouncedValue(filters);
-  const params = useMemo(
-    () =>
-      buildListingParams({ filters: appliedFilters, search: appliedSearch, vehicleType, ordering }),
-    [appliedFilters, appliedSearch, vehicleType, ordering],
-  );
   const listings = useExploreListings(params);
   const trackViewableItems = useLiveListingWindow(listings.data);
-  const isNarrowed = Object.keys(params).some((name) => name !== 'ordering');
 
   const listRef = useRef(null);
   const serializedParams = JSON.stringify(params);
@@ -55,12 +51,6 @@ export function ExploreScreen({ navigation }) {
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [serializedParams]);
-
-  function clearSearch() {
-    setSearch('');
-    setFilters(EMPTY_FILTERS);
-    setVehicleType(undefined);
-  }
 
   const listHeader = (
     <Column gap="xs">
