@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { fetchPage } from '../services/pages';
+import { invalidateResource } from '../services/queryCache';
 
 function flattenPages({ pages }) {
   return pages.flatMap((page) => page.results);
@@ -24,7 +25,7 @@ export function useApiMutation(sendRequest, resources = []) {
     mutationFn: (variables) => sendRequest(variables),
     onSettled: (_, error) => {
       if (error?.code === 'no_connection') return;
-      resources.forEach((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
+      resources.forEach((resource) => invalidateResource(queryClient, resource));
     },
   });
 }

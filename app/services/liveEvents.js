@@ -12,10 +12,12 @@ export function patchCachedRow(queryClient, { resource, id, changes }) {
   }
 }
 
+import { invalidateResource } from './queryCache';
+
 /** Applies a live event to the cache: a listing's changes in place, anything else by refetch. */
 export function applyLiveEvent(queryClient, { resource, id, changes }) {
   if (!changes) {
-    queryClient.invalidateQueries({ queryKey: [resource] });
+    invalidateResource(queryClient, resource);
     return;
   }
   // The event lacks what the server derives from the price and the status.

@@ -23,6 +23,13 @@ export function createQueryClient() {
   });
 }
 
+/** Refetches the queries whose key starts with `resource`, or whose `meta.resources` names it. */
+export function invalidateResource(queryClient, resource) {
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey, meta }) => [queryKey[0], ...(meta?.resources ?? [])].includes(resource),
+  });
+}
+
 /** Persists the queries that set `meta: { persist: true }`, also after a failed refetch. */
 export function createPersistOptions(storage) {
   return {
