@@ -1,12 +1,16 @@
 import './reactNativeWebGaps';
 
 import { createRecordingNotifications } from '../recordingNotifications';
+import { documentFiles } from './documentFiles';
+import { HtmlPreview } from './HtmlPreview';
 import { network } from './network';
 import { photos } from './photos';
 import { tokenStore } from './tokenStore';
 
 /** Stand-ins for the adapters of app/device. */
 export const device = {
+  documentFiles,
+  HtmlPreview,
   network,
   notifications: createRecordingNotifications(),
   photos,

@@ -9,7 +9,7 @@ import { Caption, Icon, Row } from '../base';
 export function CacheAge({ query }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  if (query.data === undefined || !(isOffline || query.error)) return null;
+  if (!query.dataUpdatedAt || !(isOffline || query.error)) return null;
   return (
     <Row gap="sm">
       <Icon icon={Clock} size={14} color="secondaryText" />
