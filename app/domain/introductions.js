@@ -4,6 +4,10 @@ export function isIntroductionOpen({ status }) {
   return status === 'pending' || status === 'contacted';
 }
 
+export function canReopenListing(introduction) {
+  return introduction.role === 'seller' && introduction.is_listing_reopenable;
+}
+
 /** Returns "seller" and "buyer", with the viewer's counterparty first. */
 export function listPartyRoles({ role }) {
   return role === 'seller' ? ['buyer', 'seller'] : ['seller', 'buyer'];

@@ -75,6 +75,7 @@ RATE_LIMITS = {
     "photo_upload": (200, 3600),
     "plate_check": (120, 3600),
     "bid": (120, 3600),
+    "checklist_change": (60, 3600),
     "question": (20, 3600),
     "report": (10, 3600),
     "partner_application": (5, 86400),

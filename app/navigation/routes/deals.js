@@ -1,1 +1,22 @@
-export const dealsRoutes = [];
+import { BidsInboxScreen } from '../../screens/deals/BidsInboxScreen';
+import { IntroductionScreen } from '../../screens/deals/IntroductionScreen';
+import { IntroductionsScreen } from '../../screens/deals/IntroductionsScreen';
+import { ListingQuestionsScreen } from '../../screens/deals/ListingQuestionsScreen';
+import { OperatorIntroductionsScreen } from '../../screens/operator/OperatorIntroductionsScreen';
+
+export const dealsRoutes = [
+  { name: 'BidsInbox', path: 'listings/:listingId/bids', component: BidsInboxScreen },
+  { name: 'Introductions', path: 'introductions', component: IntroductionsScreen },
+  { name: 'Introduction', path: 'introductions/:introductionId', component: IntroductionScreen },
+  {
+    name: 'ListingQuestions',
+    path: 'listings/:listingId/questions',
+    component: ListingQuestionsScreen,
+    isPublic: true,
+  },
+  {
+    name: 'OperatorIntroductions',
+    path: 'operator/introductions',
+    component: OperatorIntroductionsScreen,
+  },
+];

@@ -10,6 +10,7 @@ from rest_framework.views import APIView
 
 from trato.accounts.authentication import get_user
 from trato.accounts.permissions import IsMember, IsOperator
+from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body, parse_query
 from trato.marketplace.api.introduction_serializers import (
     IdNumberSharingSerializer,
@@ -97,7 +98,10 @@ class ChecklistView(APIView):
     def post(self, request: Request, introduction_id: UUID) -> Response:
         """Mark or unmark one step of the closing checklist."""
         body = parse_body(StepCompletionSerializer, request)
-        set_step_completion(user=get_user(request), introduction_id=introduction_id, **body)
+        user = get_user(request)
+        # The last step emails the other party each time it is marked.
+        enforce_rate_limit(scope="checklist_change", subject=user.id)
+        set_step_completion(user=user, introduction_id=introduction_id, **body)
         return render_introduction(request, introduction_id)
 
 

@@ -91,6 +91,13 @@ def test_unknown_step_is_rejected(introduction, post_step):
     assert get_error(post_step(introduction.buyer, "unknown")) == (400, "invalid_choice", "step")
 
 
+def test_changes_are_rate_limited(introduction, post_step, settings):
+    settings.RATE_LIMITS = {**settings.RATE_LIMITS, "checklist_change": (1, 3600)}
+    post_step(introduction.buyer, "signing")
+
+    assert post_step(introduction.buyer, "handover").status_code == 429
+
+
 def test_checklist_is_usable_after_closing(introduction, post_step):
     close_introduction(user=introduction.seller, introduction_id=introduction.id)
 
