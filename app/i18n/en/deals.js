@@ -200,8 +200,6 @@ export const deals = {
   },
 
   errors: {
-    bid_not_open: 'This bid is no longer open.',
-    introduction_open: 'This vehicle has an introduction in progress.',
     introduction_failed: 'This deal was cancelled.',
     seller_only: 'Only the seller can do this.',
     party_only: 'Only the seller and the buyer can do this.',

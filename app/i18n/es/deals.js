@@ -208,8 +208,6 @@ export const deals = {
   },
 
   errors: {
-    bid_not_open: 'Esta oferta ya no está vigente.',
-    introduction_open: 'Hay un trato en curso por este vehículo.',
     introduction_failed: 'Este trato se canceló.',
     seller_only: 'Esto solo lo puede hacer quien vende.',
     party_only: 'Esto solo lo pueden hacer quien vende y quien compra.',
