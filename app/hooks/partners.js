@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+
+import * as partners from '../services/partners';
+import { useApiMutation, usePagedQuery } from './api';
+
+export function useOwnPartnerApplication() {
+  return useQuery({
+    queryKey: ['partners', 'own-application'],
+    queryFn: partners.fetchOwnApplication,
+  });
+}
+
+export function useSubmitPartnerApplication() {
+  return useApiMutation(partners.submitApplication, ['partners']);
+}
+
+export function usePartnerApplications(status) {
+  return usePagedQuery({
+    queryKey: ['partners', 'applications', status],
+    fetchFirstPage: () => partners.fetchApplications(status),
+  });
+}
+
+export function usePartnerApplication(applicationId) {
+  return useQuery({
+    queryKey: ['partners', 'application', applicationId],
+    queryFn: () => partners.fetchApplication(applicationId),
+  });
+}
+
+export function useApprovePartnerApplication() {
+  return useApiMutation(partners.approveApplication, ['partners']);
+}
+
+export function useRejectPartnerApplication() {
+  return useApiMutation(partners.rejectApplication, ['partners']);
+}
+
+export function usePartners() {
+  return usePagedQuery({ queryKey: ['partners', 'list'], fetchFirstPage: partners.fetchPartners });
+}
+
+export function usePartner(partnerId) {
+  return useQuery({
+    queryKey: ['partners', 'detail', partnerId],
+    queryFn: () => partners.fetchPartner(partnerId),
+  });
+}
+
+export function useChangePartnerAccess() {
+  return useApiMutation(partners.changePartnerAccess, ['partners', 'credit']);
+}
+
+export function useAddStaffMember() {
+  return useApiMutation(partners.addStaffMember, ['partners', 'credit']);
+}
+
+export function useRemoveStaffMember() {
+  return useApiMutation(partners.removeStaffMember, ['partners', 'credit']);
+}

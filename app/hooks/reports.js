@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+
+import * as reports from '../services/reports';
+import { useApiMutation, usePagedQuery } from './api';
+
+export function useReportListing() {
+  return useApiMutation(reports.reportListing);
+}
+
+export function useClaimPlate() {
+  return useApiMutation(reports.claimPlate);
+}
+
+export function useReports({ isResolved }) {
+  return usePagedQuery({
+    queryKey: ['reports', 'list', { isResolved }],
+    fetchFirstPage: () => reports.fetchReports({ isResolved }),
+  });
+}
+
+export function useReport(reportId) {
+  return useQuery({
+    queryKey: ['reports', 'detail', reportId],
+    queryFn: () => reports.fetchReport(reportId),
+  });
+}
+
+export function useDecideReport() {
+  return useApiMutation(reports.decideReport, ['reports', 'listings']);
+}
+
+export function useSuspendedUsers() {
+  return usePagedQuery({
+    queryKey: ['reports', 'suspensions'],
+    fetchFirstPage: reports.fetchSuspendedUsers,
+  });
+}
+
+export function useLiftSuspension() {
+  return useApiMutation(reports.liftSuspension, ['reports']);
+}

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionChips } from '../../components/dealer/SectionChips';
+import { Screen } from '../../components/navigation';
+import { ApplicationList, PartnerList } from '../../components/partners/PartnerLists';
+
+export function OperatorPartnersScreen() {
+  const { t } = useTranslation();
+  const [section, setSection] = useState('pending');
+  const labels = t('moderation.partners.sections', { returnObjects: true });
+  const header = <SectionChips labels={labels} section={section} onSelect={setSection} />;
+
+  return (
+    <Screen title={t('moderation.partners.title')} isScrollable={false}>
+      {section === 'partners' ? (
+        <PartnerList header={header} onShowApplications={() => setSection('pending')} />
+      ) : (
+        <ApplicationList status={section} header={header} />
+      )}
+    </Screen>
+  );
+}
