@@ -50,6 +50,7 @@ function SuspensionCard({ account }) {
       />
       <Button
         label={t('moderation.suspension.lift')}
+        aria-label={t('moderation.suspension.liftFor', { name: account.full_name })}
         variant="secondary"
         isCompact
         onPress={() => setIsConfirming(true)}

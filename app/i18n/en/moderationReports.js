@@ -121,6 +121,7 @@ export const reportTexts = {
   suspension: {
     since: 'Since {{date}}',
     lift: 'Lift suspension',
+    liftFor: 'Lift suspension of {{name}}',
     liftTitle: 'Reactivate {{name}}?',
     liftMessage: 'They can publish, bid and ask again. What was removed does not come back.',
     confirmLift: 'Reactivate account',

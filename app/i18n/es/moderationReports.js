@@ -40,7 +40,8 @@ export const reportTexts = {
     privacyMessage: 'Solo el equipo de Trato ve tu reclamo.',
     submit: 'Enviar reclamo',
     sentTitle: 'Recibimos tu reclamo',
-    sentMessage: 'Te avisaremos de la decisión. Si lo aprobamos, podrás publicar la placa {{plate}}.',
+    sentMessage:
+      'Te avisaremos de la decisión. Si lo aprobamos, podrás publicar la placa {{plate}}.',
   },
 
   reports: {
@@ -121,6 +122,7 @@ export const reportTexts = {
   suspension: {
     since: 'Desde el {{date}}',
     lift: 'Levantar suspensión',
+    liftFor: 'Levantar suspensión de {{name}}',
     liftTitle: '¿Reactivar a {{name}}?',
     liftMessage: 'Podrá volver a publicar, ofertar y preguntar. Lo que se retiró no vuelve.',
     confirmLift: 'Reactivar cuenta',

@@ -2,7 +2,15 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, DetailRow, Divider, SectionHeader, Tag } from '../../components/base';
+import {
+  Button,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  SectionHeader,
+  Tag,
+} from '../../components/base';
 import { QueryView } from '../../components/feedback';
 import { Screen } from '../../components/navigation';
 import { AddStaffSheet } from '../../components/partners/AddStaffSheet';

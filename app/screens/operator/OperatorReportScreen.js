@@ -3,7 +3,16 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Caption, Card, ListGroup, ListRow, Notice, Row, Text } from '../../components/base';
+import {
+  Button,
+  Caption,
+  Card,
+  ListGroup,
+  ListRow,
+  Notice,
+  Row,
+  Text,
+} from '../../components/base';
 import { QueryView } from '../../components/feedback';
 import { AccountCard } from '../../components/moderation/AccountCard';
 import { Screen } from '../../components/navigation';
