@@ -51,7 +51,7 @@ test('the operator schedules a rate and deletes it', async ({ page }) => {
   const scheduledRate = page.getByRole('button', { name: /987\.600.*Programado/ });
   await openApp(page, { path: '/operator/rates', session });
 
-  await getButton(page, 'Agregar valor: Derechos de traspaso de moto').click();
+  await getButton(page, 'Agregar valor: Traspaso de moto').click();
   await fillAndSave(page, { Valor: '987.600', 'Vigente desde': `15/06/${nextYear}` });
   await scheduledRate.click();
   await getButton(page, 'Eliminar').click();

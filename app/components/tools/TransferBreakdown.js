@@ -1,4 +1,3 @@
-import Calculator from 'lucide-react-native/icons/calculator';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,12 +5,23 @@ import { colors } from '../../design-system/tokens';
 import { formatPesos } from '../../domain/money';
 import { formatRateValue } from '../../domain/regulatoryRates';
 import { calculateTransferCost } from '../../domain/transferCost';
-import { Card, Column, DetailRow, Divider, Notice, Row, SectionHeader, Text } from '../base';
+import { Card, Column, DetailRow, Divider, Row, SectionHeader, Text } from '../base';
 
 /** Who pays what at `price`, or a prompt while there is no valid price. */
 export function TransferBreakdown({ price, rates }) {
   const { t } = useTranslation();
-  if (!price) return <Notice tone="brand" icon={Calculator} message={t('catalog.enterPrice')} />;
+  if (!price) {
+    return (
+      <Card gap="xs" style={styles.summary}>
+        <Text variant="subheading" color="inverseText">
+          {t('catalog.whoPaysWhat')}
+        </Text>
+        <Text variant="caption" color="inverseSecondaryText">
+          {t('catalog.enterPrice')}
+        </Text>
+      </Card>
+    );
+  }
 
   const cost = calculateTransferCost({
     price,

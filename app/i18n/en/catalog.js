@@ -82,7 +82,8 @@ export const catalog = {
 
   transferCostTitle: 'Transfer costs',
   salePrice: 'Sale price',
-  enterPrice: 'Enter the sale price to see who pays what.',
+  whoPaysWhat: 'Who pays what?',
+  enterPrice: 'Enter the sale price to see each side’s share.',
   totalCost: 'The transfer costs',
   sellerPays: 'The seller pays',
   buyerPays: 'The buyer pays',

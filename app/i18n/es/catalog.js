@@ -10,7 +10,7 @@ export const catalog = {
       description: 'Tres precios, según tu afán',
     },
     consignment: {
-      title: 'Cómo funciona la consignación',
+      title: 'Así es la consignación',
       description: 'Lo vendemos por ti en la vitrina',
     },
     runt: {
@@ -84,7 +84,8 @@ export const catalog = {
 
   transferCostTitle: 'Costos del traspaso',
   salePrice: 'Precio de venta',
-  enterPrice: 'Escribe el precio de venta para ver quién paga qué.',
+  whoPaysWhat: '¿Quién paga qué?',
+  enterPrice: 'Escribe el precio de venta y te mostramos cuánto pone cada parte.',
   totalCost: 'El traspaso cuesta',
   sellerPays: 'Paga quien vende',
   buyerPays: 'Paga quien compra',
@@ -145,14 +146,14 @@ export const catalog = {
   ratesTitle: 'Tasas y tarifas',
   rateKinds: {
     usuryCap: 'Tasa de usura',
-    carTransferFee: 'Derechos de traspaso de carro',
-    motorcycleTransferFee: 'Derechos de traspaso de moto',
+    carTransferFee: 'Traspaso de carro',
+    motorcycleTransferFee: 'Traspaso de moto',
     withholdingTax: 'Retención en la fuente',
   },
   rateUses: {
     usuryCap: 'Cambia cada mes. El simulador avisa si una tasa la supera.',
-    carTransferFee: 'Cambian cada enero.',
-    motorcycleTransferFee: 'Cambian cada enero.',
+    carTransferFee: 'Los derechos cambian cada enero.',
+    motorcycleTransferFee: 'Los derechos cambian cada enero.',
     withholdingTax: 'La paga quien vende.',
   },
   rateUnits: {

@@ -21,7 +21,7 @@ describe('Services', () => {
   test.each([
     [/Costos del traspaso/, 'TransferCost'],
     [/Cuánto vale tu vehículo/, 'PriceTool'],
-    [/Cómo funciona la consignación/, 'ConsignmentInfo'],
+    [/Así es la consignación/, 'ConsignmentInfo'],
   ])('%s opens %s for a guest', async (name, routeName) => {
     const { navigate } = await renderScreen(ServicesScreen);
 
