@@ -1,3 +1,5 @@
+import { invalidateResource } from './queryCache';
+
 /** Merges `changes` into the row `id` of every cached list and detail under `resource`. */
 export function patchCachedRow(queryClient, { resource, id, changes }) {
   const patchRow = (row) => (row?.id === id ? { ...row, ...changes } : row);
@@ -11,8 +13,6 @@ export function patchCachedRow(queryClient, { resource, id, changes }) {
     queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
   }
 }
-
-import { invalidateResource } from './queryCache';
 
 /** Applies a live event to the cache: a listing's changes in place, anything else by refetch. */
 export function applyLiveEvent(queryClient, { resource, id, changes }) {
