@@ -27,6 +27,7 @@ test('explore', async ({ page, capture }) => {
   await capture('explore-sort');
   await page.getByRole('radio', { name: 'Menor precio' }).click();
   await getButton(page, 'Filtros').click();
+  await capture('explore-filters-empty');
   await pickOption(page, 'Marca', 'Toyota');
   await getInput(page, 'Precio hasta').fill('200.000.000');
   await getInput(page, 'Año desde').fill('2018');
@@ -83,10 +84,6 @@ test('listing detail and bid', async ({ page, capture }) => {
   await page.getByRole('button', { name: /^Foto 1 de/ }).click();
   await capture('explore-detail-photo');
   await getButton(page, 'Cerrar').click();
-  await getButton(page, 'Abrir el RUNT').scrollIntoViewIfNeeded();
-  await capture('explore-detail-papers');
-  await getButton(page, 'Reportar publicación').scrollIntoViewIfNeeded();
-  await capture('explore-detail-end');
 
   await getButton(page, 'Ofertar').click();
   await capture('explore-bid-amount');
@@ -99,6 +96,13 @@ test('listing detail and bid', async ({ page, capture }) => {
   await page.context().setOffline(true);
   await getButton(page, 'Enviar oferta').click();
   await capture('explore-bid-offline');
+  await getButton(page, 'Cerrar').click();
+  await page.context().setOffline(false);
+
+  await getButton(page, 'Abrir el RUNT').scrollIntoViewIfNeeded();
+  await capture('explore-detail-papers');
+  await getButton(page, 'Reportar publicación').scrollIntoViewIfNeeded();
+  await capture('explore-detail-end');
 });
 
 test('listing detail variants', async ({ page, capture }) => {
@@ -139,6 +143,14 @@ test('my bids', async ({ page, capture }) => {
   await capture('explore-my-bids-accepted');
   await getButton(page, 'Retirar').first().click();
   await capture('explore-my-bids-withdraw');
+  await getButton(page, 'Volver').click();
+
+  await answerRequests(page, /\/listings\/[\w-]+\/bids$/, {});
+  await getButton(page, 'Ofertar de nuevo').first().click();
+  await getButton(page, 'Revisar oferta').click();
+  await getButton(page, 'Enviar oferta').click();
+  await expect(getText(page, 'Enviamos tu oferta.')).toBeVisible();
+  await capture('explore-bid-success');
 });
 
 test('favourites', async ({ page, capture }) => {

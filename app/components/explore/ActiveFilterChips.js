@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { clearFilterGroup, listActiveFilterGroups } from '../../domain/exploreFilters';
 import { formatPesos } from '../../domain/money';
-import { Chip, Row } from '../base';
+import { Chip, ChipRow } from '../base';
 
 export function ActiveFilterChips({ filters, onChange }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function ActiveFilterChips({ filters, onChange }) {
   }
 
   return (
-    <Row gap="sm" wrap>
+    <ChipRow>
       {groups.map((group) => (
         <Chip
           key={group}
@@ -33,6 +33,6 @@ export function ActiveFilterChips({ filters, onChange }) {
           onPress={() => onChange(clearFilterGroup(filters, group))}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }

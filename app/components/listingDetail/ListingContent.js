@@ -50,12 +50,12 @@ export function ListingContent({ query }) {
         <ListingGallery listing={listing} />
         <Column gap="lg" style={styles.body}>
           <CacheAge query={query} />
-          <Column>
+          <Column gap="xs">
             <ListingSummary listing={listing} />
             {listing.status === 'active' && <InstalmentEstimate price={listing.asking_price} />}
           </Column>
           {isSuspicious && <LowPriceWarning listing={listing} />}
-          {listing.own_bid_amount !== null && <OwnBidNotice listing={listing} />}
+          <OwnBidNotice listing={listing} />
           <SpecsCard listing={listing} />
           {listing.guide_prices && !isSuspicious && <PriceRatingCard listing={listing} />}
           <PapersSection declaration={listing.legal_declaration} />

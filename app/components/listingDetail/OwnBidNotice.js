@@ -8,7 +8,11 @@ import { Notice, Touchable } from '../base';
 export function OwnBidNotice({ listing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLeading = listing.own_bid_amount >= listing.top_bid_amount;
+  // A live event that takes the top bid below the viewer's own means that theirs was closed.
+  if (listing.own_bid_amount === null || listing.own_bid_amount > listing.top_bid_amount)
+    return null;
+
+  const isLeading = listing.own_bid_amount === listing.top_bid_amount;
   return (
     <Touchable onPress={() => navigation.navigate('MyBids', undefined, { pop: true })}>
       <Notice

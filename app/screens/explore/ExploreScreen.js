@@ -134,4 +134,4 @@ function renderListing({ item, index }) {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { marginBottom: -spacing.lg } });
+const styles = StyleSheet.create({ listHeader: { marginBottom: -spacing.md } });

@@ -49,7 +49,7 @@ export function ListingDetailScreen({ navigation, route }) {
       footer={listing && <ListingFooter listing={listing} onBid={openBidSheet} />}
     >
       <QueryView query={query} skeleton={<ListingContentSkeleton />}>
-        {() => <ListingContent query={query} />}
+        {() => <ListingContent key={listing.id} query={query} />}
       </QueryView>
       {!listing && <ListingToolbar />}
       {/* A guest who pressed Bid may turn out, after sign-in, to be the seller. */}

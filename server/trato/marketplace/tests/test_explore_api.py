@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, datetime
 
 import pytest
 
@@ -7,7 +7,7 @@ from trato.accounts.tests.factories import UserFactory
 from trato.catalog.tests.factories import CityFactory, VehicleModelFactory
 from trato.marketplace.models import Favourite, Listing
 from trato.marketplace.tests.factories import ListingFactory, create_bid
-from trato.pricing.models import PriceReference
+from trato.pricing.tests.factories import PriceReferenceFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -18,16 +18,6 @@ def get_cards(client, **query):
 
 def get_column(client, column, **query):
     return [card[column] for card in get_cards(client, **query)]
-
-
-def create_reference(listing, median_price):
-    PriceReference.objects.create(
-        model=listing.model,
-        year=listing.year,
-        source="Fasecolda",
-        median_price=median_price,
-        updated_at=date(2026, 1, 1),
-    )
 
 
 def test_card_holds_only_public_fields(guest_client):
@@ -84,7 +74,8 @@ def test_is_favourite_belongs_to_the_viewer(create_client):
 
 
 def test_price_rating_uses_references_of_the_exact_year(guest_client):
-    create_reference(ListingFactory(year=2021, km=0), 45_000_000)
+    PriceReferenceFactory(year=2021, median_price=45_000_000)
+    ListingFactory(year=2021, km=0)
     ListingFactory(year=2022, km=0)
 
     assert get_column(guest_client, "price_rating", ordering="year") == ["good", None]
@@ -160,7 +151,8 @@ def test_pages_neither_skip_nor_repeat_tied_rows(guest_client, ordering):
 
 @pytest.mark.parametrize("listing_count", [1, 10])
 def test_page_takes_one_query(guest_client, django_assert_num_queries, listing_count):
-    create_reference(ListingFactory.create_batch(listing_count)[0], 45_000_000)
+    PriceReferenceFactory()
+    ListingFactory.create_batch(listing_count)
 
     with django_assert_num_queries(1):
         guest_client.get("/listings")

@@ -5,7 +5,7 @@ import pytest
 from trato.accounts.tests.factories import UserFactory
 from trato.marketplace.models import Listing
 from trato.marketplace.tests.factories import ListingFactory, PhotoFactory, create_bid
-from trato.marketplace.tests.test_explore_api import create_reference
+from trato.pricing.tests.factories import PriceReferenceFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -71,7 +71,7 @@ def test_undeclared_papers_are_null(guest_client):
 
 def test_price_is_rated_against_the_guide(guest_client):
     listing = ListingFactory(asking_price=40_000_000, km=0)
-    create_reference(listing, 60_000_000)
+    PriceReferenceFactory(median_price=60_000_000)
 
     detail = get_detail(guest_client, listing)
 
