@@ -91,7 +91,8 @@ def read_table(path: Path, *, columns: Mapping[str, Column], encoding: str) -> T
         raise ImportFileError(f"{path.name} is empty.")
     header_cells = [cell.strip() for cell in grid[header_index]]
     header = list(map(_normalize_header, header_cells))
-    column_indexes = _resolve_columns(header, columns, file_name=path.name)
+    table_name = f"The active sheet of {path.name}" if is_workbook else path.name
+    column_indexes = _resolve_columns(header, columns, table_name=table_name)
 
     rows = []
     for number, raw_cells in enumerate(grid[header_index + 1 :], start=header_index + 2):
@@ -105,7 +106,10 @@ def read_table(path: Path, *, columns: Mapping[str, Column], encoding: str) -> T
 
 def _read_workbook(path: Path) -> list[list[str]]:
     try:
-        sheet = tablib.Dataset().load(path.read_bytes(), format="xlsx", headers=False)
+        # Read-only mode trusts the size that the sheet declares, which some writers omit.
+        sheet = tablib.Dataset().load(
+            path.read_bytes(), format="xlsx", headers=False, read_only=False
+        )
     except (BadZipFile, KeyError, SyntaxError):
         raise ImportFileError(f"{path.name} is not an XLSX workbook.") from None
     return [list(map(_format_cell, cells)) for cells in sheet]
@@ -160,19 +164,19 @@ def _find_indexes(header: Sequence[str], column: Column) -> list[int]:
 
 
 def _resolve_columns(
-    header: Sequence[str], columns: Mapping[str, Column], *, file_name: str
+    header: Sequence[str], columns: Mapping[str, Column], *, table_name: str
 ) -> dict[str, int]:
     column_indexes: dict[str, int] = {}
     for name, column in columns.items():
         indexes = [i for i in _find_indexes(header, column) if i not in column_indexes.values()]
         if not indexes:
             raise ImportFileError(
-                f"{file_name} has no {name} column. Expected one of these headers: "
+                f"{table_name} has no {name} column. Expected one of these headers: "
                 f"{', '.join(column.headers)}."
             )
         if len(indexes) > 1:
             raise ImportFileError(
-                f"{file_name} has more than one {name} column: "
+                f"{table_name} has more than one {name} column: "
                 f"{', '.join(header[index] for index in indexes)}. Keep one."
             )
         column_indexes[name] = indexes[0]

@@ -1,6 +1,6 @@
 from io import StringIO
 
-import tablib
+import openpyxl
 from django.core.management import call_command
 
 from trato.pricing.models import PriceReference
@@ -13,10 +13,13 @@ def write_csv(directory, text, *, name="prices.csv", encoding="utf-8"):
 
 
 def write_workbook(directory, rows, *, name="prices.xlsx"):
+    """Write rows of uneven length, in a sheet that does not declare its size."""
+    workbook = openpyxl.Workbook(write_only=True)
+    sheet = workbook.create_sheet()
+    for row in rows:
+        sheet.append(row)
     path = directory / name
-    width = max(map(len, rows))
-    dataset = tablib.Dataset(*([*row, *[None] * (width - len(row))] for row in rows))
-    path.write_bytes(dataset.export("xlsx"))
+    workbook.save(path)
     return path
 
 
