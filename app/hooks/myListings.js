@@ -6,7 +6,14 @@ import * as myListings from '../services/myListings';
 import { useApiMutation, usePagedQuery } from './api';
 import { useStoredValue } from './storedValue';
 
-const CHANGED_RESOURCES = ['my-listings', 'listings', 'bids', 'dealer-offers', 'consignments'];
+const CHANGED_RESOURCES = [
+  'my-listings',
+  'listings',
+  'bids',
+  'dealer-offers',
+  'consignments',
+  'introductions',
+];
 
 export function useMyListings() {
   return usePagedQuery({

@@ -8,7 +8,7 @@ import {
   listPartyRoles,
 } from '../../domain/introductions';
 import { formatPesos } from '../../domain/money';
-import { formatDate } from '../../i18n/dates';
+import { formatTimeAgo } from '../../i18n/dates';
 import { Card, Column, DetailRow, Divider, Text } from '../base';
 import { VehicleRow } from '../listings/VehicleRow';
 import { IntroductionStatusTag } from './IntroductionStatusTag';
@@ -24,7 +24,7 @@ export function IntroductionCard({ introduction }) {
       <VehicleRow
         isLarge
         vehicle={listing}
-        subtitle={`${formatPesos(amount)} · ${formatDate(introduction.created_at)}`}
+        subtitle={`${formatPesos(amount)} · ${formatTimeAgo(introduction.created_at)}`}
       >
         <IntroductionStatusTag status={status} />
       </VehicleRow>

@@ -93,7 +93,7 @@ export const deals = {
     hiddenNote:
       'Ocultamos de nuevo los contactos y la placa. No pagues ni entregues nada por este trato.',
     reopenHint:
-      'Si la reabres, vuelve a recibir ofertas desde cero y avisamos a quienes habían ofertado.',
+      'Si vuelves a publicarlo, las ofertas empiezan de cero y avisamos a quienes ya habían ofertado.',
     reopen: 'Volver a publicar',
     reopened: 'Tu vehículo está en venta otra vez.',
     deleteListing: 'Eliminar publicación',
