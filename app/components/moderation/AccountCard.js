@@ -14,9 +14,7 @@ export function AccountCard({ title, account }) {
       <Card>
         <ContactRow contact={account} />
         <Divider />
-        {Boolean(account.id_number) && (
-          <DetailRow label={t(`common.idTypes.${account.id_type}`)} value={account.id_number} />
-        )}
+        <DetailRow label={t(`common.idTypes.${account.id_type}`)} value={account.id_number} />
         <DetailRow label={t('moderation.account.since')} value={formatDate(account.created_at)} />
       </Card>
     </Column>

@@ -11,8 +11,8 @@ export const moderation = {
     total_zero: 'All caught up',
     total_one: '1 to do',
     total_other: '{{formattedCount}} to do',
-    pendingHint: 'People are waiting for your answer.',
-    idleHint: 'We will tell you when something comes in.',
+    pendingHint: 'Waiting for your answer.',
+    idleHint: 'We will tell you of new work.',
     queues: {
       reports: { title: 'Reports', subtitle: 'To review' },
       partner_applications: { title: 'Partners', subtitle: 'To approve' },
@@ -33,11 +33,11 @@ export const moderation = {
       },
       has_dealer: {
         title: 'Approve a dealer',
-        subtitle: 'Without one, no offers come from day 60.',
+        subtitle: 'They make offers from day 60.',
       },
       has_current_usury_cap: {
         title: "Enter this month's usury cap",
-        subtitle: 'Without it we cannot warn of illegal rates.',
+        subtitle: 'To warn of illegal rates.',
       },
     },
     toolsTitle: 'Manage',

@@ -11,8 +11,8 @@ export const moderation = {
     total_zero: 'Todo al día',
     total_one: '1 pendiente',
     total_other: '{{formattedCount}} pendientes',
-    pendingHint: 'Hay personas esperando tu respuesta.',
-    idleHint: 'Te avisamos cuando llegue algo nuevo.',
+    pendingHint: 'Esperan tu respuesta.',
+    idleHint: 'Te avisamos si llega algo.',
     queues: {
       reports: { title: 'Reportes', subtitle: 'Por revisar' },
       partner_applications: { title: 'Aliados', subtitle: 'Por aprobar' },
@@ -28,16 +28,16 @@ export const moderation = {
         subtitle: 'Sin ellos la guía no sugiere precios.',
       },
       has_lender: {
-        title: 'Aprueba una entidad de crédito',
+        title: 'Aprueba una entidad',
         subtitle: 'Sin una, nadie puede pedir crédito.',
       },
       has_dealer: {
         title: 'Aprueba un concesionario',
-        subtitle: 'Sin uno, nadie oferta desde el día 60.',
+        subtitle: 'Ofertan desde el día 60.',
       },
       has_current_usury_cap: {
         title: 'Registra la usura de este mes',
-        subtitle: 'Sin ella no advertimos de tasas ilegales.',
+        subtitle: 'Para advertir de tasas ilegales.',
       },
     },
     toolsTitle: 'Administrar',

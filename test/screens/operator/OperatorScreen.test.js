@@ -51,6 +51,6 @@ test.each(['reports', 'partners', 'consignments', 'inquiries', 'introductions', 
 test('only the missing setup steps are listed', async () => {
   await renderHome({ setup: { has_lender: false } });
 
-  expect(await screen.findByText('Aprueba una entidad de crédito')).toBeOnTheScreen();
+  expect(await screen.findByText('Aprueba una entidad')).toBeOnTheScreen();
   expect(screen.queryByText('Aprueba un concesionario')).not.toBeOnTheScreen();
 });
