@@ -57,7 +57,7 @@ export const credit = {
     simulate: 'Simulate loan',
   },
   simulator: {
-    instalment: 'Your monthly instalment',
+    instalment: 'Your estimated monthly instalment',
     adjust: 'Adjust: {{label}}',
     annualRate: 'Equals {{rate}} a year',
     apply: 'Apply',

@@ -57,7 +57,7 @@ export const credit = {
     simulate: 'Simular crédito',
   },
   simulator: {
-    instalment: 'Tu cuota mensual',
+    instalment: 'Tu cuota mensual estimada',
     adjust: 'Ajustar: {{label}}',
     annualRate: 'Equivale a {{rate}} E.A.',
     apply: 'Solicitar crédito',
