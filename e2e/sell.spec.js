@@ -97,7 +97,7 @@ test('a seller publishes gallery and camera photos at a suggested price', async 
 
   const { prices } = await callApi(
     'GET',
-    '/price-reference?make=Nissan&model=Kicks&year=2021&km=48300',
+    '/price-reference?make=Nissan&model=Kicks&year=2020&km=48300',
   );
   const listing = await fetchOnlyListing();
   expect(listing).toMatchObject({
@@ -132,7 +132,7 @@ test('an unfinished form survives a restart', async ({ page }) => {
   await openApp(page, { path: '/vehicle-form', session });
   await fillPlateStep(page, { plate });
   await getButton(page, 'Atrás').click();
-  await page.waitForFunction(() => localStorage['private:unfinished-listing']?.includes('2021'));
+  await page.waitForFunction(() => localStorage['private:unfinished-listing']?.includes('2020'));
 
   await page.goto('/sell');
   await getText(page, 'Continúa tu publicación').click();
@@ -146,7 +146,7 @@ test('a confirmed mileage edit declines the bids', async ({ page }) => {
   await placeBid(await createSession(), listing, 30_000_000);
   await openApp(page, { path: `/my-listings/${listing.id}`, session });
   await getButton(page, 'Editar').click();
-  await chooseRadio(page, 'Editar publicación', 'Datos');
+  await page.getByRole('tab', { name: 'Datos' }).click();
   await getInput(page, 'Kilometraje').fill('67.000 km');
 
   await getButton(page, 'Guardar cambios').click();

@@ -82,7 +82,7 @@ test('managing and editing', async ({ page, capture }) => {
   await getButton(page, 'Cambiar el precio').click();
   await expect(getInput(page, 'Tu precio')).toBeVisible();
   await capture('sell-edit-price');
-  await chooseRadio(page, 'Editar publicación', 'Datos');
+  await page.getByRole('tab', { name: 'Datos' }).click();
   await getButton(page, 'Dueños: uno más').click();
   await getButton(page, 'Guardar cambios').click();
   await expect(getButton(page, 'Guardar y rechazar ofertas')).toBeVisible();
@@ -104,7 +104,8 @@ test('managing and editing', async ({ page, capture }) => {
 
 test('publishing', async ({ page, capture }) => {
   await installFakeCamera(page, { isAllowed: true });
-  await openApp(page, { path: '/vehicle-form', session: await createSession() });
+  await openApp(page, { path: '/sell', session: await createSession() });
+  await getButton(page, 'Publicar mi vehículo').click();
   await pressContinue(page);
   await capture('sell-form-plate-errors');
   await fillPlateStep(page);

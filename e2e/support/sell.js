@@ -21,7 +21,7 @@ export function chooseRadio(page, groupName, optionName) {
   return group.getByRole('radio', { name: optionName }).click();
 }
 
-export async function pickVehicle(page, { make = 'Nissan', model = 'Kicks', year = '2021' } = {}) {
+export async function pickVehicle(page, { make = 'Nissan', model = 'Kicks', year = '2020' } = {}) {
   await pickOption(page, 'Marca', make);
   await pickOption(page, 'Línea', model);
   await pickOption(page, 'Año', year);

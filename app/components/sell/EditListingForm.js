@@ -1,16 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useToast } from '../../context/ToastContext';
-import { spacing } from '../../design-system/tokens';
-import { STEPS, toFormValues } from '../../domain/listingForm';
+import { toFormValues } from '../../domain/listingForm';
 import { useListingForm } from '../../hooks/listingForm';
-import { Chip, ChipRow } from '../base';
 import { ConfirmSheet } from '../feedback';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { ListingFormFrame } from './ListingFormFrame';
+import { StepTabs } from './StepTabs';
 
 /** Edits a published listing. Its steps open in any order, and each can save. */
 export function EditListingForm({ navigation, listing, initialStep }) {
@@ -34,6 +32,11 @@ export function EditListingForm({ navigation, listing, initialStep }) {
     navigation.goBack();
   }
 
+  function selectStep(nextStep) {
+    const validateAndSwitch = form.submitWith(() => goToStep(nextStep));
+    validateAndSwitch();
+  }
+
   function goBack() {
     if (isEqual(form.getValues(), initialValues)) navigation.goBack();
     else setConfirmation('discard');
@@ -44,20 +47,7 @@ export function EditListingForm({ navigation, listing, initialStep }) {
       listingForm={listingForm}
       navigation={navigation}
       title={t('sell.form.editTitle')}
-      subheader={
-        <View role="radiogroup" aria-label={t('sell.form.editTitle')} style={styles.steps}>
-          <ChipRow>
-            {STEPS.map((name) => (
-              <Chip
-                key={name}
-                label={t(`sell.form.steps.${name}`)}
-                isSelected={name === step}
-                onPress={form.submitWith(() => goToStep(name))}
-              />
-            ))}
-          </ChipRow>
-        </View>
-      }
+      subheader={<StepTabs selectedStep={step} onSelect={selectStep} />}
       submitLabel={t('sell.form.saveChanges')}
       onSubmit={() => saveChanges({ confirmsEndingOffers: false })}
       onBack={goBack}
@@ -78,7 +68,3 @@ export function EditListingForm({ navigation, listing, initialStep }) {
     </ListingFormFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-});

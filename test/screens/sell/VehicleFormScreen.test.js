@@ -1,0 +1,244 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { toFormValues } from '../../../app/domain/listingForm';
+import { VehicleFormScreen } from '../../../app/screens/sell/VehicleFormScreen';
+import { createPrivateStorage } from '../../../app/services/privateStorage';
+import { createFakePhotos, createOwnListing } from '../../support/myListings';
+import { renderScreen } from '../../support/renderScreen';
+import { createErrorBody, createUser, getRequestBodies, server } from '../../support/server';
+
+const LISTING_URL = '/me/listings/listing-1';
+const DRAFT = { status: 'draft', asking_price: null, published_at: null };
+const GUIDE = {
+  sources: [{ source: 'Fasecolda', median_price: 80_000_000, updated_at: '2026-05-01' }],
+  factors: {
+    median_price: 80_000_000,
+    owner_factor: 1,
+    accident_factor: 1,
+    km_factor: 0.97,
+    excess_km: 30_000,
+  },
+  prices: { fast: 71_400_000, balanced: 77_600_000, patient: 82_300_000 },
+};
+
+beforeEach(() => {
+  server.onGet('/price-reference').reply(200, GUIDE);
+  server.onGet('/plate-availability').reply(200, { is_available: true, own_listing_id: null });
+  server.onPut(LISTING_URL).reply(200, createOwnListing());
+  server.onPost('/photos').reply(201, { id: 'photo-2', thumbnail_url: 'https://api.test/2.webp' });
+});
+
+function renderForm(params, photoOptions) {
+  const adapters = { photos: createFakePhotos(photoOptions) };
+  return renderScreen(VehicleFormScreen, { user: createUser(), params, adapters });
+}
+
+function renderSavedListing(step, fields, photoOptions) {
+  server.onGet(LISTING_URL).reply(200, createOwnListing(fields));
+  return renderForm({ listingId: 'listing-1', step }, photoOptions);
+}
+
+async function renderUnfinishedAtPriceStep() {
+  await createPrivateStorage().setItem('unfinished-listing', toFormValues(createOwnListing(DRAFT)));
+  const rendered = await renderForm();
+  for (const stepNumber of [2, 3, 4, 5]) {
+    await pressText('Continuar');
+    await screen.findByLabelText(`Paso ${stepNumber} de 5`);
+  }
+  return rendered;
+}
+
+async function pressText(text) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+async function typeInto(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function waitForSavedBody() {
+  await waitFor(() => expect(getRequestBodies('put', LISTING_URL)).toHaveLength(1));
+  return getRequestBodies('put', LISTING_URL)[0];
+}
+
+describe('plate', () => {
+  test('a motorcycle plate is recognised and checked', async () => {
+    await renderForm();
+
+    await typeInto('Placa', 'abc-12d');
+
+    expect(await screen.findByText('Moto · placa disponible')).toBeOnTheScreen();
+  });
+
+  test('a taken plate can be claimed', async () => {
+    server.onGet('/plate-availability').reply(200, { is_available: false, own_listing_id: null });
+    const { navigate } = await renderForm();
+    await typeInto('Placa', 'abc123');
+
+    await pressText('Es mi vehículo');
+
+    expect(navigate).toHaveBeenCalledWith('ClaimPlate', { plate: 'ABC123' });
+  });
+});
+
+describe('photos', () => {
+  test.each([
+    ['camera', 'Cámara'],
+    ['gallery', 'Galería'],
+  ])('a denied %s is replaced by the settings link', async (source, label) => {
+    const { device } = await renderSavedListing('photos', {}, { deniedSources: [source] });
+    await pressText(label);
+
+    await pressText('Abrir ajustes');
+
+    expect(screen.queryByText(label)).toBeNull();
+    expect(device.photos.openSettings).toHaveBeenCalled();
+  });
+
+  test('a camera shot is uploaded', async () => {
+    await renderSavedListing('photos');
+    await pressText('Cámara');
+
+    fireEvent.press(await screen.findByLabelText('Tomar foto'));
+    await pressText('Listo');
+
+    expect(await screen.findByLabelText('Foto 2: Lista')).toBeOnTheScreen();
+  });
+
+  test('a failed upload can be retried', async () => {
+    server.onPost('/photos').networkError();
+    await renderSavedListing('photos');
+    await pressText('Galería');
+    await screen.findByLabelText('Foto 2: No se subió');
+    server.onPost('/photos').reply(201, { id: 'photo-2' });
+
+    await pressText('Reintentar');
+
+    expect(await screen.findByLabelText('Foto 2: Lista')).toBeOnTheScreen();
+  });
+
+  test('the chosen cover is saved first', async () => {
+    await renderSavedListing('photos');
+    await pressText('Galería');
+    fireEvent.press(await screen.findByLabelText('Foto 2: Lista'));
+
+    await pressText('Usar como portada');
+    await pressText('Guardar cambios');
+
+    expect((await waitForSavedBody()).photo_ids).toEqual(['photo-2', 'photo-1']);
+  });
+});
+
+describe('publishing', () => {
+  test('a draft is published at the chosen band', async () => {
+    await renderSavedListing('price', DRAFT);
+    await pressText('Sin afán');
+
+    await pressText('Publicar por $ 82.300.000');
+
+    expect(await waitForSavedBody()).toMatchObject({
+      asking_price: 82_300_000,
+      price_band: 'patient',
+    });
+  });
+
+  test('a price that the formula takes to zero has its own message', async () => {
+    server.onGet('/price-reference').reply(200, { ...GUIDE, prices: null });
+
+    await renderSavedListing('price', DRAFT);
+
+    expect(await screen.findByText('No podemos sugerir un precio')).toBeOnTheScreen();
+  });
+
+  test('a refused description opens its step with the reason', async () => {
+    server.onPut(LISTING_URL).reply(400, createErrorBody('contains_phone', 'description'));
+    await renderSavedListing('price', DRAFT);
+
+    await pressText('Publicar por $ 77.600.000');
+
+    expect(await screen.findByText(/Quita el teléfono/)).toBeOnTheScreen();
+  });
+
+  test('publishing offline says so and keeps the form', async () => {
+    server.onPut(LISTING_URL).networkError();
+    await renderSavedListing('price', DRAFT);
+
+    await pressText('Publicar por $ 77.600.000');
+
+    expect(await screen.findByText(/Sin conexión/)).toBeOnTheScreen();
+    expect(screen.getByText('Publicar por $ 77.600.000')).toBeOnTheScreen();
+  });
+
+  test('publishing deletes the unfinished form from the device', async () => {
+    server.onPost('/listings').reply(201, createOwnListing());
+    await renderUnfinishedAtPriceStep();
+
+    await pressText('Publicar por $ 77.600.000');
+    await screen.findByText(/ya está publicado/);
+    screen.unmount();
+
+    expect(await createPrivateStorage().getItem('unfinished-listing')).toBeNull();
+  });
+
+  test('a repeated publication leads to the existing listing', async () => {
+    server.onPost('/listings').reply(409, createErrorBody('listing_exists'));
+    const { navigate } = await renderUnfinishedAtPriceStep();
+    server.onGet('/plate-availability').reply(200, { own_listing_id: 'listing-9' });
+
+    await pressText('Publicar por $ 77.600.000');
+
+    await waitFor(() =>
+      expect(navigate).toHaveBeenCalledWith('ManageListing', { listingId: 'listing-9' }),
+    );
+  });
+
+  test('a later step shows no error while a date is being typed', async () => {
+    await renderSavedListing('photos', DRAFT);
+    await pressText('Continuar');
+
+    await typeInto('Vencimiento del SOAT', '14');
+
+    await screen.findByDisplayValue('14');
+    expect(screen.queryByText(/Escribe la fecha/)).toBeNull();
+  });
+});
+
+describe('editing', () => {
+  test('a published price does not follow the guide', async () => {
+    await renderSavedListing('price');
+    await screen.findByText('Equilibrado');
+
+    await pressText('Guardar cambios');
+
+    expect(await waitForSavedBody()).toMatchObject({
+      asking_price: 74_500_000,
+      price_band: 'balanced',
+    });
+  });
+
+  test('an edit that ends bids is confirmed before it is applied', async () => {
+    server.onPut(LISTING_URL).reply(409, createErrorBody('edit_ends_offers'));
+    await renderSavedListing('details');
+    await typeInto('Kilometraje', '67.000 km');
+    await pressText('Guardar cambios');
+
+    await pressText('Guardar y rechazar ofertas');
+
+    await waitFor(() =>
+      expect(getRequestBodies('put', LISTING_URL)).toMatchObject([
+        { km: 67_000, confirms_ending_offers: false },
+        { km: 67_000, confirms_ending_offers: true },
+      ]),
+    );
+  });
+
+  test('leaving with unsaved changes asks first', async () => {
+    const { navigate } = await renderSavedListing('details');
+    await typeInto('Kilometraje', '67000');
+
+    fireEvent.press(screen.getByLabelText('Atrás'));
+
+    expect(await screen.findByText('¿Descartar lo que escribiste?')).toBeOnTheScreen();
+    expect(navigate).not.toHaveBeenCalled();
+  });
+});
