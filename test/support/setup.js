@@ -21,6 +21,17 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// The query persister is throttled, so its last write would otherwise land in the next test.
+const mockOpenStorages = [];
+jest.mock('../../app/services/privateStorage', () => ({
+  createPrivateStorage() {
+    const storage = jest.requireActual('../../app/services/privateStorage').createPrivateStorage();
+    mockOpenStorages.push(storage);
+    return storage;
+  },
+}));
+afterEach(() => Promise.all(mockOpenStorages.splice(0).map((storage) => storage.erase())));
+
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
