@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     borderColor: colors.plateText,
   },
   input: { height: 68, color: colors.plateText, textAlign: 'center' },
-  empty: { opacity: 0.45 },
+  empty: { opacity: 0.55 },
   country: { letterSpacing: 4 },
 });
