@@ -28,6 +28,7 @@ export function useMyListing(listingId) {
   return useQuery({
     queryKey: ['my-listings', 'detail', listingId],
     queryFn: () => myListings.fetchMyListing(listingId),
+    refetchOnMount: 'always',
     meta: { persist: true },
   });
 }

@@ -44,8 +44,7 @@ function SavedListingForm({ listingId, ...formProps }) {
   const listing = query.data;
 
   // A save replaces every field, so the form must not start from a stale cached copy.
-  const isRefreshing = query.isFetching && !query.isFetchedAfterMount;
-  if (!listing || isRefreshing) {
+  if (!listing || !query.isFetchedAfterMount) {
     return (
       <Screen title={t('sell.form.editTitle')}>
         <QueryView query={{ ...query, data: undefined }} />
