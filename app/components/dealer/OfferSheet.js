@@ -13,7 +13,7 @@ import { formatPesos } from '../../domain/money';
 import { useSubmitDealerOffer } from '../../hooks/dealerOffers';
 import { useValidatedForm } from '../../hooks/forms';
 import { formatDate } from '../../i18n/dates';
-import { Button, Notice } from '../base';
+import { Button, Caption, Notice } from '../base';
 import { Sheet } from '../feedback';
 import { AmountField, ChoiceField } from '../forms';
 import { VehicleRow } from '../listings/VehicleRow';
@@ -41,7 +41,11 @@ export function OfferSheet({ listing, openOffer, onClose }) {
       <VehicleRow
         vehicle={listing}
         subtitle={`${t('dealer.desk.askingPrice')}: ${formatPesos(listing.asking_price)}`}
-      />
+      >
+        {listing.guide_price > 0 && (
+          <Caption>{`${t('dealer.desk.guidePrice')}: ${formatPesos(listing.guide_price)}`}</Caption>
+        )}
+      </VehicleRow>
       <AmountField
         control={control}
         name="amount"

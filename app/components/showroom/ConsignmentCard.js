@@ -27,7 +27,7 @@ export function ConsignmentCard({ consignment, header, children }) {
         />
       )}
       <Divider />
-      <ContactRow contact={consignment.seller} />
+      <ContactRow contact={consignment.seller} subject={listing.title} />
       {Boolean(note) && <Notice title={t('dealer.operator.reason')} message={note} />}
       {children}
     </Card>

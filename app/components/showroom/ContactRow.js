@@ -2,12 +2,13 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
+import { buildEmailUrl, buildPhoneUrl } from '../../domain/contactLinks';
 import { formatPhone } from '../../domain/identity';
 import { useOpenLink } from '../../hooks/links';
 import { Caption, Column, IconButton, Row, Text } from '../base';
 
 /** How the operator reaches a seller or a buyer. A deleted account's fields are empty. */
-export function ContactRow({ contact: { full_name: name, phone, email } }) {
+export function ContactRow({ contact: { full_name: name, phone, email }, subject }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   return (
@@ -21,7 +22,7 @@ export function ContactRow({ contact: { full_name: name, phone, email } }) {
           icon={Phone}
           variant="filled"
           label={t('dealer.operator.call', { name })}
-          onPress={() => openLink(`tel:${phone}`)}
+          onPress={() => openLink(buildPhoneUrl(phone))}
         />
       )}
       {Boolean(email) && (
@@ -29,7 +30,7 @@ export function ContactRow({ contact: { full_name: name, phone, email } }) {
           icon={Mail}
           variant="filled"
           label={t('dealer.operator.email', { name })}
-          onPress={() => openLink(`mailto:${encodeURIComponent(email)}`)}
+          onPress={() => openLink(buildEmailUrl(email, subject))}
         />
       )}
     </Row>

@@ -14,7 +14,7 @@ export function InquiryCard({ inquiry, children }) {
     <Card testID="card">
       <VehicleLink listing={inquiry.listing} />
       <Divider />
-      {inquiry.author && <ContactRow contact={inquiry.author} />}
+      {inquiry.author && <ContactRow contact={inquiry.author} subject={inquiry.listing.title} />}
       <Column>
         <Text selectable>{inquiry.message}</Text>
         <Caption>{formatTimeAgo(inquiry.created_at)}</Caption>

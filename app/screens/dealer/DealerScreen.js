@@ -38,5 +38,5 @@ export function DealerScreen() {
 }
 
 const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  sections: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

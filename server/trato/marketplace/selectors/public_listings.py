@@ -46,13 +46,18 @@ CARD_ROWS = Listing.objects.values(
 
 
 def list_visible_listings(viewer: User | None) -> QuerySet[Listing]:
-    """A paused listing keeps its bids, so it stays visible to its seller and its bidders."""
+    """A paused listing keeps its bids, so it stays visible to its seller and its bidders.
+
+    The operator sees it too, and so do dealers after an opt-in.
+    """
     is_visible = Q(status__in=PUBLIC_STATUSES)
     if viewer is not None:
         has_bid = Exists(Bid.objects.filter(listing=OuterRef("id"), bidder=viewer))
         is_visible |= Q(Q(seller=viewer) | has_bid, status=Listing.Status.PAUSED)
         if viewer.effective_role == User.Role.DEALER:
             is_visible |= IS_OPEN_TO_DEALERS
+        if viewer.role == User.Role.OPERATOR:
+            is_visible |= Q(status=Listing.Status.PAUSED)
     return Listing.objects.filter(is_visible)
 
 

@@ -3,23 +3,18 @@
 from django.db.models import QuerySet
 
 from trato.accounts.models import User
-from trato.core.events import (
-    DEALERS_TOPIC,
-    OPERATORS_TOPIC,
-    get_partner_topic,
-    get_user_topic,
-    publish_event,
-)
+from trato.core.events import DEALERS_TOPIC, OPERATORS_TOPIC, get_user_topic, publish_event
 from trato.marketplace.models import Consignment, DealerOffer, Listing
 from trato.marketplace.models.consignment import OPEN_CONSIGNMENT_STATUSES
 from trato.marketplace.services.bids import decline_open_bids
+from trato.marketplace.services.events import publish_dealer_offer_change
 
 
 def expire_dealer_offers(listing: Listing, offers: QuerySet[DealerOffer]) -> None:
     open_offers = offers.filter(status=DealerOffer.Status.OPEN)
-    topics = [get_partner_topic(offer.partner_id) for offer in open_offers]
+    partner_ids = [offer.partner_id for offer in open_offers]
     if open_offers.update(status=DealerOffer.Status.EXPIRED):
-        publish_event(topics=[*topics, get_user_topic(listing.seller_id)], resource="dealer-offers")
+        publish_dealer_offer_change(listing, partner_ids)
 
 
 def end_open_offers(listing: Listing, *, buyer: User | None = None) -> None:

@@ -10,14 +10,14 @@ from rest_framework.exceptions import NotFound, PermissionDenied
 from trato.accounts.locking import lock_user
 from trato.accounts.models import Partner, User
 from trato.core.errors import ConflictError, InvalidFieldError
-from trato.core.events import DEALERS_TOPIC, get_partner_topic, get_user_topic, publish_event
+from trato.core.events import DEALERS_TOPIC, get_user_topic, publish_event
 from trato.core.text import format_pesos
 from trato.marketplace.messages import dealer_offers as messages
 from trato.marketplace.models import DealerOffer, Introduction, Listing
 from trato.marketplace.selectors import dealer_offers as selectors
 from trato.marketplace.services.acceptance import create_introduction
 from trato.marketplace.services.closing import expire_dealer_offers
-from trato.marketplace.services.events import publish_listing_change
+from trato.marketplace.services.events import publish_dealer_offer_change, publish_listing_change
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.targets import get_listing_target
 from trato.notifications.service import Target, notify_users
@@ -87,7 +87,7 @@ def submit_dealer_offer(
         amount=format_pesos(amount),
         valid_until=valid_until,
     )
-    _publish_offer_change(listing, offer)
+    publish_dealer_offer_change(listing, [offer.partner_id])
     return offer
 
 
@@ -126,7 +126,7 @@ def choose_dealer_offer(*, seller: User, offer_id: UUID) -> Introduction:
         DEALER_TAB_TARGET,
         vehicle=listing.title,
     )
-    _publish_offer_change(listing, offer)
+    publish_dealer_offer_change(listing, [offer.partner_id])
     return create_introduction(listing, buyer=offer.author, amount=offer.amount, dealer_offer=offer)
 
 
@@ -188,8 +188,3 @@ def _save_opt_in(listing: Listing, *, is_enabled: bool) -> None:
     topics = [DEALERS_TOPIC, get_user_topic(listing.seller_id)]
     publish_event(topics=topics, resource="dealer-offers")
     publish_listing_change(listing)
-
-
-def _publish_offer_change(listing: Listing, offer: DealerOffer) -> None:
-    topics = [get_partner_topic(offer.partner_id), get_user_topic(listing.seller_id)]
-    publish_event(topics=topics, resource="dealer-offers")

@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from trato.core.events import get_listing_topic, get_user_topic, publish_event
+from trato.core.events import get_listing_topic, get_partner_topic, get_user_topic, publish_event
 from trato.marketplace.models import Listing
 
 
@@ -27,3 +27,10 @@ def publish_listing_change(listing: Listing) -> None:
 def publish_bid_change(listing: Listing, bidder_ids: Iterable[UUID]) -> None:
     user_ids = [listing.seller_id, *bidder_ids]
     publish_event(topics=map(get_user_topic, user_ids), resource="bids")
+
+
+def publish_dealer_offer_change(listing: Listing, partner_ids: Iterable[UUID]) -> None:
+    seller_topic = get_user_topic(listing.seller_id)
+    partner_topics = map(get_partner_topic, partner_ids)
+    publish_event(topics=[seller_topic, *partner_topics], resource="dealer-offers")
+    publish_event(topics=[seller_topic], resource="my-listings")

@@ -209,6 +209,12 @@ def test_dealer_cannot_list_consignments(create_client):
     assert create_client(DealerFactory()).get("/operator/consignments").status_code == 403
 
 
+def test_operator_opens_paused_listing_to_review_it(operator_client):
+    listing = ConsignmentFactory(listing__status="paused").listing
+
+    assert operator_client.get(f"/listings/{listing.id}").status_code == 200
+
+
 def test_queue_lists_oldest_request_first(operator_client):
     ConsignmentFactory(listing__plate="AAA111")
     ConsignmentFactory(listing__plate="BBB222")
