@@ -1,0 +1,187 @@
+import { callApi, createSeededSession } from '../support/api';
+import { getButton, getInput, getSheet, getText, openApp } from '../support/app';
+import { answerRequests, expect, failRequests, stallRequests, test } from '../support/screenshots';
+
+const EMPTY_PAGE = { next: null, results: [] };
+
+const LIST_SCREENS = [
+  { name: 'vehicles', login: 'dealer', path: '/dealer', api: '**/dealer/listings*' },
+  { name: 'showroom', login: 'buyer', path: '/showroom', api: '**/showroom' },
+  { name: 'inquiries', login: 'buyer', path: '/inquiries', api: '**/me/inquiries' },
+  ...['consignments', 'showroom', 'inquiries'].map((name) => ({
+    name: `operator-${name}`,
+    login: 'operator',
+    path: `/operator/${name}`,
+    api: /\/operator\/(consignments|inquiries)\?/,
+  })),
+];
+
+async function openScreen(page, options) {
+  await openApp(page, options);
+  await page.getByRole('heading').filter({ visible: true }).first().waitFor();
+  await expect(page.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
+}
+
+async function openAs(page, login, path) {
+  await openScreen(page, { path, session: await createSeededSession(login) });
+}
+
+async function findOwnListing(plate) {
+  const session = await createSeededSession('seller');
+  const { results } = await callApi('GET', '/me/listings', { session });
+  return { session, listing: results.find((listing) => listing.plate === plate) };
+}
+
+async function closeSheet(page) {
+  await getButton(getSheet(page), 'Cerrar').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+function selectSection(page, name) {
+  return page.getByRole('radio', { name }).click();
+}
+
+for (const { name, login, path, api } of LIST_SCREENS) {
+  test(`${name} with rows`, async ({ page, context, capture }) => {
+    await openAs(page, login, path);
+    await capture(`dealer-${name}-loaded`);
+    await context.setOffline(true);
+    await capture(`dealer-${name}-offline`);
+  });
+
+  test(`${name} without rows`, async ({ page, capture }) => {
+    const session = await createSeededSession(login);
+    await answerRequests(page, api, EMPTY_PAGE);
+    await openScreen(page, { path, session });
+    await capture(`dealer-${name}-empty`);
+
+    await failRequests(page, api);
+    await openScreen(page, { path, session });
+    await capture(`dealer-${name}-error`);
+
+    await stallRequests(page, api);
+    await openApp(page, { path, session });
+    await page.getByRole('progressbar').last().waitFor();
+    await capture(`dealer-${name}-loading`);
+  });
+}
+
+test('Dealer tab', async ({ page, capture }) => {
+  await openAs(page, 'dealer', '/dealer');
+  await getButton(page, 'Ofertar').first().click();
+  await getButton(page, 'Enviar oferta').click();
+  await capture('dealer-offer-sheet-errors');
+  await getInput(page, 'Valor de la oferta').fill('780.000.000');
+  await capture('dealer-offer-sheet-warning');
+  await closeSheet(page);
+
+  await getInput(page, 'Buscar').fill('ferrari');
+  await getText(page, 'Sin resultados').waitFor();
+  await capture('dealer-vehicles-no-results');
+
+  await selectSection(page, 'Vigentes');
+  await getButton(page, 'Retirar').first().waitFor();
+  await capture('dealer-firm-offers-open');
+  await getButton(page, 'Cambiar oferta').first().click();
+  await capture('dealer-offer-sheet-revise');
+  await closeSheet(page);
+  await getButton(page, 'Retirar').first().click();
+  await capture('dealer-firm-offers-withdraw');
+  await closeSheet(page);
+
+  await selectSection(page, 'Ganadas');
+  await capture('dealer-firm-offers-won');
+  await selectSection(page, 'Vencidas');
+  await capture('dealer-firm-offers-expired');
+});
+
+test('received dealer offers', async ({ page, capture }) => {
+  const { session, listing } = await findOwnListing('FOS425');
+  const path = `/listings/${listing.id}/dealer-offers`;
+  await openScreen(page, { path, session });
+  await capture('dealer-offers-loaded');
+  await getButton(page, 'Elegir la oferta de Autos del Valle').click();
+  await capture('dealer-offers-confirm');
+  await closeSheet(page);
+  await getButton(page, 'Dejar de recibir ofertas').click();
+  await capture('dealer-offers-opt-out');
+
+  await answerRequests(page, '**/dealer-offers', EMPTY_PAGE);
+  await openScreen(page, { path, session });
+  await capture('dealer-offers-empty');
+
+  const optIn = await callApi('GET', `/listings/${listing.id}/dealer-opt-in`, { session });
+  await answerRequests(page, '**/dealer-opt-in', { ...optIn, is_enabled: false });
+  await openScreen(page, { path, session });
+  await capture('dealer-offers-opt-in');
+
+  await failRequests(page, '**/dealer-opt-in');
+  await openScreen(page, { path, session });
+  await capture('dealer-offers-error');
+});
+
+test('dealer offers before day 60', async ({ page, capture }) => {
+  const { session, listing } = await findOwnListing('LQW482');
+  await openScreen(page, { path: `/listings/${listing.id}/dealer-offers`, session });
+  await capture('dealer-offers-waiting');
+});
+
+test('consignment request', async ({ page, capture }) => {
+  const { session, listing } = await findOwnListing('KTZ012');
+  const path = `/listings/${listing.id}/consignment`;
+  await openScreen(page, { path, session });
+  await capture('dealer-consignment-requested');
+  await getButton(page, 'Cancelar consignación').click();
+  await capture('dealer-consignment-cancel');
+});
+
+test('consignment outcomes', async ({ page, capture }) => {
+  const { session, listing } = await findOwnListing('KTZ012');
+  const path = `/listings/${listing.id}/consignment`;
+  const overview = await callApi('GET', path, { session });
+  const consignments = {
+    approved: { ...overview.consignment, status: 'approved' },
+    sold: { ...overview.consignment, status: 'sold', sale_price: 33_000_000 },
+    rejected: { ...overview.consignment, status: 'rejected', operator_note: 'Faltan fotos.' },
+    intro: null,
+  };
+  for (const [state, consignment] of Object.entries(consignments)) {
+    await answerRequests(page, '**/consignment', { ...overview, consignment });
+    await openScreen(page, { path, session });
+    await capture(`dealer-consignment-${state}`);
+  }
+  await getButton(page, 'Solicitar consignación').click();
+  await capture('dealer-consignment-confirm');
+});
+
+test('signed out', async ({ page, capture }) => {
+  await openScreen(page, { path: '/showroom' });
+  await capture('dealer-showroom-signed-out');
+  await getButton(page, '¿Quieres que vendamos el tuyo?').click();
+  await capture('dealer-consignment-info-signed-out');
+});
+
+test('showroom contact', async ({ page, capture }) => {
+  const { results } = await callApi('GET', '/showroom');
+  await openAs(page, 'buyer', `/listings/${results[0].listing.id}`);
+  await getButton(page, 'Contactar').click();
+  await capture('dealer-contact-empty');
+  await getButton(page, 'Enviar consulta').click();
+  await capture('dealer-contact-errors');
+  await getButton(page, '¿Cuándo puedo verlo?').click();
+  await capture('dealer-contact-filled');
+});
+
+for (const [name, label] of [
+  ['consignments-approve', 'Aprobar'],
+  ['consignments-reject', 'Rechazar'],
+  ['showroom-remove', 'Retirar'],
+  ['showroom-close', 'Cerrar venta'],
+  ['inquiries-answer', 'Responder'],
+]) {
+  test(`operator sheet ${name}`, async ({ page, capture }) => {
+    await openAs(page, 'operator', `/operator/${name.split('-')[0]}`);
+    await getButton(page, label).first().click();
+    await capture(`dealer-operator-${name}`);
+  });
+}
