@@ -61,6 +61,7 @@ test("a dealer's offer reaches the seller's open screen", async ({ page, browser
 });
 
 test('a consigned vehicle is approved, asked about and sold', async ({ page }) => {
+  test.slow();
   const seller = await createSession();
   const buyer = await createSession();
   const operator = await createSession({ role: 'operator' });

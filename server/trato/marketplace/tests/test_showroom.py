@@ -9,7 +9,8 @@ pytestmark = pytest.mark.django_db
 
 
 def get_showroom_years(client):
-    return [int(entry["listing"]["title"][-4:]) for entry in client.get("/showroom").json()["results"]]
+    entries = client.get("/showroom").json()["results"]
+    return [int(entry["listing"]["title"].split()[-1]) for entry in entries]
 
 
 def test_showroom_lists_only_approved_active_vehicles(guest_client):
