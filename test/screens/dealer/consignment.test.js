@@ -1,0 +1,138 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ShowroomContactButton } from '../../../app/components/showroom/ShowroomContactButton';
+import { OperatorConsignmentsScreen } from '../../../app/screens/operator/OperatorConsignmentsScreen';
+import { OperatorShowroomScreen } from '../../../app/screens/operator/OperatorShowroomScreen';
+import { ConsignmentScreen } from '../../../app/screens/showroom/ConsignmentScreen';
+import { ShowroomScreen } from '../../../app/screens/showroom/ShowroomScreen';
+import { renderScreen } from '../../support/renderScreen';
+import { createPage, createUser, getRequestBodies, server } from '../../support/server';
+import { createVehicle, pressButton } from './fixtures';
+
+function createConsignment(fields = {}) {
+  return {
+    id: 'consignment-1',
+    status: 'requested',
+    operator_note: '',
+    sale_price: null,
+    created_at: '2026-03-03T12:00:00Z',
+    listing: createVehicle(),
+    plate: 'ABC123',
+    seller: { full_name: 'Ana Ruiz', phone: '+573001234567', email: '' },
+    ...fields,
+  };
+}
+
+describe('Consignment', () => {
+  function renderConsignment({ consignment = null, isForSale = true } = {}) {
+    const overview = { listing: createVehicle(), is_for_sale: isForSale, consignment };
+    server.onGet('/listings/listing-1/consignment').reply(200, overview);
+    const params = { listingId: 'listing-1' };
+    return renderScreen(ConsignmentScreen, { user: createUser(), params });
+  }
+
+  test('the seller reads that approval declines bids before requesting', async () => {
+    await renderConsignment();
+
+    expect(await screen.findByText(/Si la aprobamos, tus ofertas se rechazan/)).toBeVisible();
+  });
+
+  test("a rejected request shows the operator's reason and can be repeated", async () => {
+    const consignment = createConsignment({ status: 'rejected', operator_note: 'Faltan fotos.' });
+
+    await renderConsignment({ consignment });
+
+    expect(await screen.findByText('Faltan fotos.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Solicitar consignación' })).toBeEnabled();
+  });
+
+  test('a listing that is not for sale has no request button', async () => {
+    await renderConsignment({ isForSale: false });
+
+    expect(await screen.findByText(/Solo puedes consignar/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Solicitar consignación' })).toBeNull();
+  });
+});
+
+describe('Showroom', () => {
+  function ContactScreen() {
+    return <ShowroomContactButton listing={createVehicle()} />;
+  }
+
+  test('a tile opens its listing', async () => {
+    server.onGet('/showroom').reply(200, createPage([{ id: '1', listing: createVehicle() }]));
+    const { navigate } = await renderScreen(ShowroomScreen);
+
+    await pressButton(/Nissan Kicks 2021/);
+
+    expect(navigate).toHaveBeenCalledWith('ListingDetail', { listingId: 'listing-1' });
+  });
+
+  test('Contact asks a guest to sign in', async () => {
+    server.onGet('/config').reply(200, { sign_in_channels: ['email'] });
+    await renderScreen(ContactScreen);
+
+    await pressButton('Contactar');
+
+    expect(await screen.findByRole('button', { name: 'Enviar código' })).toBeVisible();
+  });
+
+  test('a suggestion is appended to the typed message', async () => {
+    server.onPost('/listings/listing-1/inquiries').reply(201, {});
+    await renderScreen(ContactScreen, { user: createUser() });
+    await pressButton('Contactar');
+
+    fireEvent.changeText(await screen.findByLabelText('Tu mensaje'), 'Hola.');
+    await pressButton('¿Tiene peritaje?');
+    await pressButton('Enviar consulta');
+
+    await screen.findByText(/Enviamos tu consulta/);
+    expect(getRequestBodies('post', '/listings/listing-1/inquiries')).toEqual([
+      { message: 'Hola. ¿Tiene peritaje?' },
+    ]);
+  });
+});
+
+describe('Operator', () => {
+  function renderAsOperator(Screen, consignments = [createConsignment()]) {
+    server.onGet('/operator/consignments').reply(200, createPage(consignments));
+    return renderScreen(Screen, { user: createUser({ role: 'operator' }) });
+  }
+
+  test('a rejection without a reason is not sent', async () => {
+    await renderAsOperator(OperatorConsignmentsScreen);
+
+    await pressButton('Rechazar');
+    await pressButton('Rechazar solicitud');
+
+    expect(await screen.findByText('Completa este dato.')).toBeVisible();
+    expect(server.history.post).toEqual([]);
+  });
+
+  test('closing a sale sends its price', async () => {
+    const url = '/operator/consignments/consignment-1/close';
+    server.onPost(url).reply(200, {});
+    await renderAsOperator(OperatorShowroomScreen);
+
+    await pressButton('Cerrar venta');
+    fireEvent.changeText(await screen.findByLabelText('Precio de venta'), '39.000.000');
+    await pressButton('Confirmar venta');
+
+    await screen.findByText('Cerraste la venta.');
+    expect(getRequestBodies('post', url)).toEqual([{ sale_price: 39_000_000 }]);
+  });
+
+  test('moving the first vehicle down sends index 1', async () => {
+    const url = '/operator/consignments/consignment-1/position';
+    const listing = createVehicle({ title: 'Kia Picanto 2020' });
+    server.onPut(url).reply(204);
+    await renderAsOperator(OperatorShowroomScreen, [
+      createConsignment(),
+      createConsignment({ id: 'consignment-2', listing }),
+    ]);
+
+    await pressButton('Bajar Nissan Kicks 2021');
+
+    await waitFor(() => expect(getRequestBodies('put', url)).toEqual([{ index: 1 }]));
+  });
+});
