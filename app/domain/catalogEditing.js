@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 
-import { getBogotaDate } from './dates';
 import {
   createChoiceSchema,
   createMoneySchema,
@@ -8,13 +7,12 @@ import {
   createOptionalTextSchema,
   createTextSchema,
 } from './schemas';
+import { getMaxYear, MIN_YEAR } from './vehicleYears';
 
-const MIN_YEAR = 1970;
 const MIN_REFERENCE_PRICE = 500_000;
 
 function createYearSchema({ min = MIN_YEAR, max } = {}) {
-  const nextYear = Number(getBogotaDate().slice(0, 4)) + 1;
-  return createNumberSchema({ min, max: max ?? nextYear, format: String });
+  return createNumberSchema({ min, max: max ?? getMaxYear(), format: String });
 }
 
 export function formatAliases(aliases) {

@@ -1,9 +1,8 @@
 import { z } from 'zod/v3';
 
-import { getBogotaDate } from './dates';
 import { createNumberSchema, optionSchema } from './schemas';
+import { getMaxYear, MIN_YEAR } from './vehicleYears';
 
-const MIN_YEAR = 1970;
 const MAX_KM = 2_000_000;
 // Under this share of the balanced price, buyers are shown a fraud warning.
 const SUSPICIOUS_PRICE_RATIO = 0.7;
@@ -36,7 +35,7 @@ export function toYearOption(year) {
 
 /** From next year down to 1970. */
 export function listYearOptions() {
-  const maxYear = Number(getBogotaDate().slice(0, 4)) + 1;
+  const maxYear = getMaxYear();
   return Array.from({ length: maxYear - MIN_YEAR + 1 }, (_, age) => toYearOption(maxYear - age));
 }
 

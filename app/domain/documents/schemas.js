@@ -2,7 +2,6 @@
 import omit from 'lodash/omit';
 import { z } from 'zod/v3';
 
-import { getBogotaDate } from '../dates';
 import { isValidIdNumber, normalizeIdNumber } from '../identity';
 import { PERSONAL_ID_TYPES } from '../profile';
 import {
@@ -14,6 +13,7 @@ import {
   dateSchema,
   plateSchema,
 } from '../schemas';
+import { getMaxYear, MIN_YEAR } from '../vehicleYears';
 import { hasSameId, isValidPhone, normalizePhone } from './party';
 
 export const PARTY_ID_TYPES = [...PERSONAL_ID_TYPES, 'NIT'];
@@ -39,7 +39,6 @@ export const RESTAMPABLE_PARTS = ['engine', 'chassis', 'serial'];
 export const LIEN_STATES = ['none', 'lifted', 'retained'];
 export const AGENT_ROLES = ['buyer', 'seller', 'thirdParty'];
 
-const MIN_YEAR = 1970;
 const CHOOSE_ONE = { errorMap: () => ({ message: createMessage('errors.choose_one') }) };
 
 /** Line breaks and repeated spaces, as in pasted text, become one space. */
@@ -111,7 +110,7 @@ const vehicleSchema = z.object({
   year: z.lazy(() =>
     createNumberSchema({
       min: MIN_YEAR,
-      max: Number(getBogotaDate().slice(0, 4)) + 1,
+      max: getMaxYear(),
       format: String,
     }),
   ),
