@@ -68,7 +68,7 @@ for (const [name, path, url] of [
 
     await page.unroute(url);
     if (name === 'list') await answerRequests(page, url, EMPTY_PAGE);
-    await getButton(page, 'Reintentar').click();
+    await page.reload();
     await expect(
       getButton(page, name === 'list' ? 'Vender mi vehículo' : 'Explorar vehículos'),
     ).toBeVisible();
