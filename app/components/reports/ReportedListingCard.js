@@ -70,6 +70,6 @@ export function ReportedListingCard({ listing }) {
 
 const styles = StyleSheet.create({
   photoStrip: { marginHorizontal: -spacing.lg },
-  photos: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  photo: { width: 220, height: 150, borderRadius: radii.control },
+  photos: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  photo: { flexGrow: 1, width: 240, height: 170, borderRadius: radii.control },
 });
