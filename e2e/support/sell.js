@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-
 import { expect } from '@playwright/test';
 
 import { createPlate, PHOTO_PATH } from './api';

@@ -4,7 +4,7 @@ export const sell = {
   continueUnfinished: 'Continue your listing',
   view: 'View',
   noPriceYet: 'No price yet',
-  daysLive_zero: 'since today',
+  daysLive_zero: 'today',
   daysLive_one: '1 day',
   daysLive_other: '{{count}} days',
   statuses: {

@@ -4,7 +4,7 @@ export const sell = {
   continueUnfinished: 'Continúa tu publicación',
   view: 'Ver',
   noPriceYet: 'Falta el precio',
-  daysLive_zero: 'desde hoy',
+  daysLive_zero: 'hoy',
   daysLive_one: '1 día',
   daysLive_other: '{{count}} días',
   statuses: {
