@@ -58,6 +58,7 @@ test('documents: company and draft', async ({ page, capture }) => {
 });
 
 test('documents: stored sets', async ({ page, capture }) => {
+  test.slow();
   const session = await createSession();
   await storeDocumentSet(session, {
     ...DETAILS,

@@ -3,6 +3,7 @@ import omit from 'lodash/omit';
 import { z } from 'zod/v3';
 
 import { isValidIdNumber, normalizeIdNumber } from '../identity';
+import { FUELS } from '../listingForm';
 import { PERSONAL_ID_TYPES } from '../profile';
 import {
   createChoiceSchema,
@@ -13,6 +14,7 @@ import {
   dateSchema,
   plateSchema,
 } from '../schemas';
+import { valuationSchema } from '../valuation';
 import { getMaxYear, MIN_YEAR } from '../vehicleYears';
 import { hasSameId, isValidPhone, normalizePhone } from './party';
 
@@ -32,7 +34,6 @@ export const VEHICLE_CLASSES = [
   'dumpTruck',
   'tractorTruck',
 ];
-export const FUELS = ['gasoline', 'diesel', 'gas', 'hybrid', 'electric'];
 export const SERVICE_TYPES = ['private', 'public', 'official', 'diplomatic', 'special'];
 export const ARMOR_STATES = ['none', 'armored', 'removed'];
 export const RESTAMPABLE_PARTS = ['engine', 'chassis', 'serial'];
@@ -107,13 +108,7 @@ const partySchema = z
 const vehicleSchema = z.object({
   make: createLineSchema(30),
   model: createLineSchema(40),
-  year: z.lazy(() =>
-    createNumberSchema({
-      min: MIN_YEAR,
-      max: getMaxYear(),
-      format: String,
-    }),
-  ),
+  year: z.lazy(() => createNumberSchema({ min: MIN_YEAR, max: getMaxYear(), format: String })),
   displacement: createNumberSchema({ min: 0, max: 30_000 }),
   color: createLineSchema(40),
   service_type: createChoiceSchema(SERVICE_TYPES),
@@ -142,7 +137,7 @@ const lienSchema = z.discriminatedUnion(
 const termsSchema = z
   .object({
     payment_terms: createLineSchema(300),
-    km: createNumberSchema({ min: 0, max: 2_000_000 }),
+    km: valuationSchema.shape.km,
     delivery_date: dateSchema,
     penalty_percent: createNumberSchema({ min: 1, max: 50 }),
     signing_city: createLineSchema(40),

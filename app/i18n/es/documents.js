@@ -11,7 +11,7 @@ export const documents = {
   history: 'Mis documentos',
   emptyHistory: 'Los que generes quedan aquí, para abrirlos incluso sin conexión.',
   historyFailed: 'No pudimos consultar las copias de tu cuenta. Puede que falte alguna.',
-  soldTo: 'Compra {{name}}',
+  soldTo: 'Para {{name}}',
   inAccount: 'En tu cuenta',
   onlyOnPhone: 'Solo aquí',
   beforeFiling: 'Antes de ir al tránsito',

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ARMOR_STATES,
-  FUELS,
   RESTAMPABLE_PARTS,
   SERVICE_TYPES,
   VEHICLE_CLASSES,
 } from '../../../domain/documents/schemas';
+import { FUELS } from '../../../domain/listingForm';
 import { Chip, Divider, Row, SectionHeader } from '../../base';
 import { Field, NumberField, Picker, TextField } from '../../forms';
 import {
