@@ -1,6 +1,6 @@
 const { defineConfig } = require('@playwright/test');
-const which = require('which');
 
+const { findChromium } = require('./dev/scripts/chromium');
 const { appUrl, isExternalStack } = require('./e2e/support/stack');
 
 function createScreenshotProject(width, height) {
@@ -25,7 +25,7 @@ module.exports = defineConfig({
     timezoneId: 'America/Bogota',
     viewport: { width: 390, height: 844 },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },

@@ -2,8 +2,9 @@
 // Usage: node dev/illustrations/render.js [body style ...]
 const fs = require('node:fs');
 const path = require('node:path');
+
+const { findChromium } = require('../scripts/chromium');
 const { chromium } = require('@playwright/test');
-const which = require('which');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../server/dev/seed/illustrations');
 const VIEWPORT = { width: 1280, height: 960 };
@@ -43,7 +44,7 @@ function buildDocument(bodyStyle, colour) {
 }
 
 async function renderIllustrations(bodyStyles) {
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: VIEWPORT });
   for (const bodyStyle of bodyStyles) {
     for (const colour of COLOURS_BY_BODY_STYLE[bodyStyle]) {

@@ -2,7 +2,8 @@
 const { chromium } = require('@playwright/test');
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
-const which = require('which');
+
+const { findChromium } = require('./chromium');
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets');
 const SQUARE_GROUND = 'rect { rx: 0 }';
@@ -19,7 +20,7 @@ const ICONS = [
 
 async function renderIcons() {
   const mark = readFileSync(path.join(ASSET_DIRECTORY, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   for (const { name, size, css } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<style>body { margin: 0 } svg { display: block } ${css}</style>${mark}`);

@@ -15,7 +15,7 @@ const { result } = concurrently(
     // Expo prints its QR code only to a terminal, which raw mode hands it.
     {
       name: 'app',
-      command: `npx expo start --go --port ${appPort}`,
+      command: `npx expo start --go --port ${appPort} ${process.argv.slice(2).join(' ')}`,
       cwd: path.join(__dirname, '..'),
       raw: true,
     },

@@ -13,7 +13,7 @@ DEFAULTS = {
     "TRUSTED_PROXY_COUNT": "0",
     "COMPANY_NAME": "Trato Desarrollo S.A.S.",
     "COMPANY_TAX_ID": "900.000.000-0",
-    "COMPANY_ADDRESS": "Calle 1 # 2-3, Bogotá",
+    "COMPANY_ADDRESS": "Calle 1 # 2-3, Cali",
     "COMPANY_EMAIL": "hola@trato.example",
 }
 

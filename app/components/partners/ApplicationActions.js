@@ -5,7 +5,7 @@ import { useToast } from '../../context/ToastContext';
 import { useApprovePartnerApplication, useRejectPartnerApplication } from '../../hooks/partners';
 import { Button, Row } from '../base';
 import { ConfirmSheet } from '../feedback';
-import { MessageSheet } from '../showroom/MessageSheet';
+import { MessageSheet } from '../forms/MessageSheet';
 
 export function ApplicationActions({ application }) {
   const { t } = useTranslation();

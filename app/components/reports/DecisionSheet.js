@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import { useDecideReport } from '../../hooks/reports';
 import { Notice, Text } from '../base';
-import { MessageSheet } from '../showroom/MessageSheet';
+import { MessageSheet } from '../forms/MessageSheet';
 
 /** Asks for the reason of a `decision`: "dismiss", "takeDown" or "suspend". */
 export function DecisionSheet({ report, decision, onClose }) {

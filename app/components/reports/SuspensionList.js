@@ -7,7 +7,7 @@ import { useLiftSuspension, useSuspendedUsers } from '../../hooks/reports';
 import { formatDate } from '../../i18n/dates';
 import { Button, Card, Notice } from '../base';
 import { ConfirmSheet, EmptyState, PagedList } from '../feedback';
-import { ContactRow } from '../showroom/ContactRow';
+import { ContactRow } from '../account/ContactRow';
 
 export function SuspensionList({ header }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPesos } from '../../domain/money';
 import { Card, DetailRow, Divider, Notice, PlateBadge, Row, Tag, Text } from '../base';
 import { VehicleLink } from '../dealer/VehicleLink';
-import { ContactRow } from './ContactRow';
+import { ContactRow } from '../account/ContactRow';
 
 /** A consignment as the operator sees it, between its `header` and its actions. */
 export function ConsignmentCard({ consignment, header, children }) {

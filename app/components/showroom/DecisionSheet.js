@@ -10,7 +10,7 @@ import { Button, Notice, Row } from '../base';
 import { ConfirmSheet, Sheet } from '../feedback';
 import { AmountField } from '../forms';
 import { VehicleRow } from '../listings/VehicleRow';
-import { MessageSheet } from './MessageSheet';
+import { MessageSheet } from '../forms/MessageSheet';
 
 const saleSchema = z.object({ sale_price: createMoneySchema() });
 const SHEET_BY_DECISION = {

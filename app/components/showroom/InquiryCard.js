@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../design-system/tokens';
 import { formatTimeAgo } from '../../i18n/dates';
 import { Caption, Card, Column, Divider, Text } from '../base';
 import { VehicleLink } from '../dealer/VehicleLink';
-import { ContactRow } from './ContactRow';
+import { ContactRow } from '../account/ContactRow';
 
 /** The operator's rows also have `author`. `children` stand where the answer is still missing. */
 export function InquiryCard({ inquiry, children }) {

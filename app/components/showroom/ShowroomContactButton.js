@@ -9,7 +9,7 @@ import { formatPesos } from '../../domain/money';
 import { useCreateInquiry } from '../../hooks/inquiries';
 import { Button } from '../base';
 import { VehicleRow } from '../listings/VehicleRow';
-import { MessageSheet } from './MessageSheet';
+import { MessageSheet } from '../forms/MessageSheet';
 
 /** Replaces Bid on a showroom vehicle. Its message goes to the operator. */
 export function ShowroomContactButton({ listing, ...buttonProps }) {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { NotificationBell } from '../../components/account/NotificationBell';
 import { DealerVehicleList } from '../../components/dealer/DealerVehicleList';
 import { FirmOfferList } from '../../components/dealer/FirmOfferList';
-import { SectionChips } from '../../components/dealer/SectionChips';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { Screen, TabHeader } from '../../components/navigation';
 import { spacing } from '../../design-system/tokens';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, IconButton } from '../../components/base';
-import { SectionChips } from '../../components/dealer/SectionChips';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { EmptyState, PagedList } from '../../components/feedback';
 import { Header, Screen } from '../../components/navigation';
 import { ConsignmentCard } from '../../components/showroom/ConsignmentCard';

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../components/base';
-import { SectionChips } from '../../components/dealer/SectionChips';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { EmptyState, PagedList } from '../../components/feedback';
 import { Screen } from '../../components/navigation';
 import { InquiryCard } from '../../components/showroom/InquiryCard';
-import { MessageSheet } from '../../components/showroom/MessageSheet';
+import { MessageSheet } from '../../components/forms/MessageSheet';
 import { useToast } from '../../context/ToastContext';
 import { useAnswerInquiry, useOperatorInquiries } from '../../hooks/inquiries';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionChips } from '../../components/dealer/SectionChips';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { Screen } from '../../components/navigation';
 import { ReportList } from '../../components/reports/ReportList';
 import { SuspensionList } from '../../components/reports/SuspensionList';

@@ -4,7 +4,7 @@ import { createTextSchema } from '../../domain/schemas';
 import { useValidatedForm } from '../../hooks/forms';
 import { Button, Chip, ChipRow } from '../base';
 import { Sheet } from '../feedback';
-import { TextField } from '../forms';
+import { TextField } from './TextField';
 
 const MAX_MESSAGE_LENGTH = 500;
 const messageSchema = z.object({ text: createTextSchema(MAX_MESSAGE_LENGTH) });

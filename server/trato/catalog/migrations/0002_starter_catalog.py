@@ -11,6 +11,6 @@ def insert_starter_catalog(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) 
 
 
 class Migration(migrations.Migration):
-    dependencies = [("catalog", "0002_city_rank")]
+    dependencies = [("catalog", "0001_initial")]
 
     operations = [UnaccentExtension(), migrations.RunPython(insert_starter_catalog)]
