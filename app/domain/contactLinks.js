@@ -10,5 +10,6 @@ export function buildWhatsAppUrl(phone, text) {
 /** The address is encoded too: `?` and `&` are valid in its local part. */
 export function buildEmailUrl(email, subject) {
   const address = email.split('@').map(encodeURIComponent).join('@');
-  return `mailto:${address}?subject=${encodeURIComponent(subject)}`;
+  const query = subject ? `?subject=${encodeURIComponent(subject)}` : '';
+  return `mailto:${address}${query}`;
 }

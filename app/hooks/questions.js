@@ -8,13 +8,10 @@ export function useQuestions(listingId) {
   });
 }
 
-export function useAskQuestion(listingId) {
-  return useApiMutation((values) => askQuestion(listingId, values), ['questions']);
+export function useAskQuestion() {
+  return useApiMutation(askQuestion, ['questions']);
 }
 
-export function useAnswerQuestion(questionId) {
-  return useApiMutation(
-    (values) => answerQuestion(questionId, values),
-    ['questions', 'my-listings'],
-  );
+export function useAnswerQuestion() {
+  return useApiMutation(answerQuestion, ['questions', 'my-listings']);
 }

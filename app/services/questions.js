@@ -7,10 +7,10 @@ export function fetchQuestions(listingId) {
   return apiClient.get(`/listings/${listingId}/questions`);
 }
 
-export function askQuestion(listingId, { text }) {
+export function askQuestion({ listingId, text }) {
   return apiClient.post(`/listings/${listingId}/questions`, { text });
 }
 
-export function answerQuestion(questionId, { answer }) {
+export function answerQuestion({ questionId, answer }) {
   return apiClient.put(`/questions/${questionId}/answer`, { answer });
 }

@@ -11,3 +11,7 @@ test('an email address cannot add mailto parameters', () => {
     'mailto:a%3Fcc%3Db@example.com?subject=Kicks%202021',
   );
 });
+
+test('an email URL without a subject has no query', () => {
+  expect(buildEmailUrl('ana@example.com')).toBe('mailto:ana@example.com');
+});

@@ -2,16 +2,23 @@ import { z } from 'zod/v3';
 
 import { createTextSchema } from '../../domain/schemas';
 import { useValidatedForm } from '../../hooks/forms';
+import { useMessageDraft } from '../../hooks/messageDraft';
 import { Button, Chip, ChipRow } from '../base';
 import { Sheet } from '../feedback';
 import { TextField } from './TextField';
 
-const MAX_MESSAGE_LENGTH = 500;
-const messageSchema = z.object({ text: createTextSchema(MAX_MESSAGE_LENGTH) });
+const DEFAULT_MAX_LENGTH = 500;
 
-/** Asks for one text, awaits `onSubmit(text)` and closes. Each of `suggestions` fills the field. */
+/**
+ * Asks for one text, awaits `onSubmit(text)` and closes. `name` is the API's field, whose errors
+ * show under the input. A dismissed text returns when a sheet with the same `draftKey` opens.
+ */
 export function MessageSheet({
   title,
+  name = 'text',
+  draftKey,
+  defaultText = '',
+  maxLength = DEFAULT_MAX_LENGTH,
   label,
   hint,
   suggestions = [],
@@ -21,23 +28,30 @@ export function MessageSheet({
   onClose,
   children,
 }) {
+  const { draft, saveDraft, deleteDraft } = useMessageDraft(draftKey);
   const { control, ...form } = useValidatedForm({
-    schema: messageSchema,
-    defaultValues: { text: '' },
+    schema: z.object({ [name]: createTextSchema(maxLength) }),
+    defaultValues: { [name]: draft || defaultText },
   });
 
-  const submitText = form.submitWith(async ({ text }) => {
-    await onSubmit(text);
+  const submitText = form.submitWith(async (values) => {
+    await onSubmit(values[name]);
+    deleteDraft();
     onClose();
   });
 
+  function dismissSheet() {
+    saveDraft(form.getValues(name));
+    onClose();
+  }
+
   function appendSuggestion(suggestion) {
-    const text = `${form.getValues('text')} ${suggestion}`.trim();
-    form.setValue('text', text, { shouldValidate: true });
+    const text = `${form.getValues(name)} ${suggestion}`.trim();
+    form.setValue(name, text, { shouldValidate: true });
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={dismissSheet}>
       {children}
       {suggestions.length > 0 && (
         <ChipRow>
@@ -50,7 +64,7 @@ export function MessageSheet({
           ))}
         </ChipRow>
       )}
-      <TextField control={control} name="text" label={label} hint={hint} multiline />
+      <TextField control={control} name={name} label={label} hint={hint} multiline />
       <Button
         label={submitLabel}
         variant={isDestructive ? 'danger' : 'primary'}

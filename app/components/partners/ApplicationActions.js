@@ -51,6 +51,8 @@ export function ApplicationActions({ application }) {
       {sheetName === 'reject' && (
         <MessageSheet
           title={t('moderation.application.rejectTitle')}
+          name="reason"
+          draftKey={`partner-rejection:${application.id}`}
           label={t('moderation.reason')}
           hint={t('moderation.application.rejectHint')}
           suggestions={t('moderation.application.rejectSuggestions', { returnObjects: true })}

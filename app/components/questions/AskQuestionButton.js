@@ -4,36 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequireMember } from '../../context/SignInContext';
 import { useToast } from '../../context/ToastContext';
-import { questionSchema } from '../../domain/questions';
-import { useValidatedForm } from '../../hooks/forms';
+import { MAX_QUESTION_LENGTH } from '../../domain/questions';
 import { useAskQuestion } from '../../hooks/questions';
-import { Button, Chip, ChipRow } from '../base';
-import { Sheet } from '../feedback';
-import { TextField } from '../forms';
+import { Button } from '../base';
+import { MessageSheet } from '../forms/MessageSheet';
 
-const SUGGESTED_TOPICS = ['inspection', 'maintenance', 'registration'];
-
-/** The form lives outside the sheet, so that dismissing the sheet keeps the typed text. */
 export function AskQuestionButton({ listingId, variant }) {
   const { t } = useTranslation();
   const toast = useToast();
   const requireMember = useRequireMember();
-  const askQuestion = useAskQuestion(listingId);
-  const form = useValidatedForm({ schema: questionSchema, defaultValues: { text: '' } });
+  const askQuestion = useAskQuestion();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function sendQuestion(values) {
-    await askQuestion.mutateAsync(values);
-    setIsSheetOpen(false);
-    form.reset();
+  async function sendQuestion(text) {
+    await askQuestion.mutateAsync({ listingId, text });
     toast.showSuccess(t('deals.questions.sent'));
-  }
-
-  function appendSuggestion(topic) {
-    const suggestion = t(`deals.questions.suggestions.${topic}.text`);
-    form.setValue('text', `${form.getValues('text')} ${suggestion}`.trim(), {
-      shouldValidate: true,
-    });
   }
 
   return (
@@ -45,29 +30,17 @@ export function AskQuestionButton({ listingId, variant }) {
         onPress={() => requireMember(() => setIsSheetOpen(true))}
       />
       {isSheetOpen && (
-        <Sheet title={t('deals.questions.askTitle')} onClose={() => setIsSheetOpen(false)}>
-          <ChipRow>
-            {SUGGESTED_TOPICS.map((topic) => (
-              <Chip
-                key={topic}
-                label={t(`deals.questions.suggestions.${topic}.label`)}
-                onPress={() => appendSuggestion(topic)}
-              />
-            ))}
-          </ChipRow>
-          <TextField
-            control={form.control}
-            name="text"
-            label={t('deals.questions.textLabel')}
-            hint={t('deals.questions.textHint')}
-            multiline
-          />
-          <Button
-            label={t('deals.questions.send')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitWith(sendQuestion)}
-          />
-        </Sheet>
+        <MessageSheet
+          title={t('deals.questions.askTitle')}
+          draftKey={`question:${listingId}`}
+          maxLength={MAX_QUESTION_LENGTH}
+          label={t('deals.questions.textLabel')}
+          hint={t('deals.questions.textHint')}
+          suggestions={t('deals.questions.suggestions', { returnObjects: true })}
+          submitLabel={t('deals.questions.send')}
+          onSubmit={sendQuestion}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

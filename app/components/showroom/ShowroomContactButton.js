@@ -38,6 +38,8 @@ export function ShowroomContactButton({ listing, ...buttonProps }) {
       {isSheetOpen && (
         <MessageSheet
           title={t('dealer.inquiry.sheetTitle')}
+          name="message"
+          draftKey={`inquiry:${listing.id}`}
           label={t('dealer.inquiry.message')}
           hint={t('dealer.inquiry.privacy')}
           suggestions={t('dealer.inquiry.suggestions', { returnObjects: true })}

@@ -184,11 +184,11 @@ export const deals = {
     askTitle: 'Ask the seller',
     textLabel: 'Your question',
     textHint: 'Nobody will see your name. Leave out phone numbers, emails and links.',
-    suggestions: {
-      inspection: { label: 'Inspection', text: 'Can I take it to an inspection?' },
-      maintenance: { label: 'Servicing', text: 'Do you have the service history?' },
-      registration: { label: 'Registration', text: 'In which city is it registered?' },
-    },
+    suggestions: [
+      'Can I have it inspected?',
+      'Where is it registered?',
+      'Is there a service history?',
+    ],
     send: 'Send question',
     sent: 'Your question is sent. We will tell you when it is answered.',
     answer: 'Answer',

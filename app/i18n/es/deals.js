@@ -192,11 +192,11 @@ export const deals = {
     askTitle: 'Pregúntale a quien vende',
     textLabel: 'Tu pregunta',
     textHint: 'Nadie verá tu nombre. No escribas teléfonos, correos ni enlaces.',
-    suggestions: {
-      inspection: { label: 'Peritaje', text: '¿Aceptas que lo lleve a un peritaje?' },
-      maintenance: { label: 'Mantenimientos', text: '¿Tienes el historial de mantenimientos?' },
-      registration: { label: 'Matrícula', text: '¿En qué ciudad está matriculado?' },
-    },
+    suggestions: [
+      '¿Aceptas un peritaje?',
+      '¿Dónde está matriculado?',
+      '¿Tienes el historial del taller?',
+    ],
     send: 'Enviar pregunta',
     sent: 'Enviamos tu pregunta. Te avisamos cuando la respondan.',
     answer: 'Responder',

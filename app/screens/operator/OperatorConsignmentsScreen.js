@@ -8,7 +8,8 @@ import { SectionChips } from '../../components/navigation/SectionChips';
 import { EmptyState, PagedList } from '../../components/feedback';
 import { Header, Screen } from '../../components/navigation';
 import { ConsignmentCard } from '../../components/showroom/ConsignmentCard';
-import { DecisionButtons, DecisionSheet } from '../../components/showroom/DecisionSheet';
+import { ConsignmentDecisionButtons } from '../../components/showroom/ConsignmentDecisionButtons';
+import { ConsignmentDecisionSheet } from '../../components/showroom/ConsignmentDecisionSheet';
 import { useOperatorConsignments } from '../../hooks/consignments';
 import { formatTimeAgo } from '../../i18n/dates';
 
@@ -46,7 +47,7 @@ export function OperatorConsignmentsScreen({ navigation }) {
             header={<Caption>{formatTimeAgo(consignment.created_at)}</Caption>}
           >
             {isQueue && (
-              <DecisionButtons
+              <ConsignmentDecisionButtons
                 decisions={['reject', 'approve']}
                 onSelect={(decision) => setSelection({ consignment, decision })}
               />
@@ -61,7 +62,7 @@ export function OperatorConsignmentsScreen({ navigation }) {
           />
         }
       />
-      {selection && <DecisionSheet {...selection} onClose={() => setSelection(null)} />}
+      {selection && <ConsignmentDecisionSheet {...selection} onClose={() => setSelection(null)} />}
     </Screen>
   );
 }

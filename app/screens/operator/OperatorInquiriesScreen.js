@@ -59,6 +59,8 @@ export function OperatorInquiriesScreen() {
       {selectedInquiry && (
         <MessageSheet
           title={t('dealer.operator.answer')}
+          name="answer"
+          draftKey={`inquiry-answer:${selectedInquiry.id}`}
           label={t('dealer.operator.answerLabel')}
           hint={t('dealer.operator.answerHint')}
           submitLabel={t('dealer.operator.sendAnswer')}

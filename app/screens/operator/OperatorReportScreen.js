@@ -16,7 +16,7 @@ import {
 import { QueryView } from '../../components/feedback';
 import { AccountCard } from '../../components/moderation/AccountCard';
 import { Screen } from '../../components/navigation';
-import { DecisionSheet } from '../../components/reports/DecisionSheet';
+import { ReportDecisionSheet } from '../../components/reports/ReportDecisionSheet';
 import { ReportedListingCard } from '../../components/reports/ReportedListingCard';
 import { ReportHeading } from '../../components/reports/ReportHeading';
 import { canTakeDownListing } from '../../domain/reports';
@@ -62,7 +62,7 @@ export function OperatorReportScreen({ route }) {
               </ListGroup>
             )}
             {isOpen && decision && (
-              <DecisionSheet
+              <ReportDecisionSheet
                 report={report}
                 decision={decision}
                 onClose={() => setDecision(null)}
@@ -99,7 +99,7 @@ function DecisionButtons({ listing, onSelect }) {
 
 function Outcome({ report }) {
   const { t } = useTranslation();
-  const signature = [report.decided_by_name, formatDate(report.decided_at)].filter(Boolean);
+  const attribution = [report.decided_by_name, formatDate(report.decided_at)].filter(Boolean);
   return (
     <Notice
       tone="success"
@@ -107,7 +107,7 @@ function Outcome({ report }) {
       title={t(`moderation.review.outcomes.${report.status}`)}
       message={report.decision_reason}
     >
-      <Caption color="success">{signature.join(' · ')}</Caption>
+      <Caption color="success">{attribution.join(' · ')}</Caption>
     </Notice>
   );
 }

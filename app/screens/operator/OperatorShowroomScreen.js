@@ -9,7 +9,8 @@ import { Caption, IconButton, Row, Tag } from '../../components/base';
 import { EmptyState, PagedList } from '../../components/feedback';
 import { Screen } from '../../components/navigation';
 import { ConsignmentCard } from '../../components/showroom/ConsignmentCard';
-import { DecisionButtons, DecisionSheet } from '../../components/showroom/DecisionSheet';
+import { ConsignmentDecisionButtons } from '../../components/showroom/ConsignmentDecisionButtons';
+import { ConsignmentDecisionSheet } from '../../components/showroom/ConsignmentDecisionSheet';
 import { useToast } from '../../context/ToastContext';
 import { useMoveInShowroom, useOperatorConsignments } from '../../hooks/consignments';
 
@@ -35,7 +36,7 @@ export function OperatorShowroomScreen({ navigation }) {
               />
             }
           >
-            <DecisionButtons
+            <ConsignmentDecisionButtons
               decisions={['remove', 'close']}
               onSelect={(decision) => setSelection({ consignment, decision })}
             />
@@ -51,7 +52,7 @@ export function OperatorShowroomScreen({ navigation }) {
           />
         }
       />
-      {selection && <DecisionSheet {...selection} onClose={() => setSelection(null)} />}
+      {selection && <ConsignmentDecisionSheet {...selection} onClose={() => setSelection(null)} />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Notice, Text } from '../base';
 import { MessageSheet } from '../forms/MessageSheet';
 
 /** Asks for the reason of a `decision`: "dismiss", "takeDown" or "suspend". */
-export function DecisionSheet({ report, decision, onClose }) {
+export function ReportDecisionSheet({ report, decision, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
   const submission = useDecideReport();
@@ -22,6 +22,8 @@ export function DecisionSheet({ report, decision, onClose }) {
   return (
     <MessageSheet
       title={t(`${textKey}.title`)}
+      name="reason"
+      draftKey={`report-${decision}:${report.id}`}
       label={t('moderation.reason')}
       hint={t(`${textKey}.hint`)}
       suggestions={t(`${textKey}.suggestions`, { returnObjects: true })}
