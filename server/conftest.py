@@ -6,6 +6,7 @@ from rest_framework.test import APIClient
 from dev.fakes import InMemoryNotificationService
 from trato.accounts.tokens import create_token
 from trato.catalog.starter.loader import load_starter_catalog
+from trato.marketplace.selectors.search import load_search_catalog
 
 
 @pytest.fixture(scope="session")
@@ -30,6 +31,11 @@ def _isolate_storage(settings, tmp_path):
     settings.STORAGES = {**settings.STORAGES, "private": private_storage}
 
 
+@pytest.fixture(autouse=True)
+def _clear_search_catalog():
+    load_search_catalog.cache_clear()
+
+
 @pytest.fixture
 def guest_client(db):
     return APIClient()
@@ -51,3 +57,21 @@ def sent_notifications(settings):
     settings.NOTIFICATION_SERVICE = "dev.fakes.InMemoryNotificationService"
     InMemoryNotificationService.records.clear()
     return InMemoryNotificationService.records
+
+
+@pytest.fixture
+def capture_events(monkeypatch, django_capture_on_commit_callbacks):
+    """Return a function that runs an action and returns its (topic, resource) pairs."""
+
+    def run_action(action):
+        events = set()
+
+        def record_event(topics, message):
+            events.update((topic, message["event"]["resource"]) for topic in topics)
+
+        monkeypatch.setattr("trato.core.events._send_to_topics", record_event)
+        with django_capture_on_commit_callbacks(execute=True):
+            action()
+        return events
+
+    return run_action

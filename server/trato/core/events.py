@@ -2,13 +2,13 @@
 
 import asyncio
 import logging
+import time
 from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
-from django.conf import settings
 from django.db import transaction
 from redis import RedisError
 
@@ -16,6 +16,13 @@ logger = logging.getLogger(__name__)
 
 OPERATORS_TOPIC = "operators"
 DEALERS_TOPIC = "dealers"
+
+# Bounds the backlog while Redis hangs.
+EVENT_LIFETIME_SECONDS = 5
+
+# One thread keeps events in order and requests free of Redis. One loop keeps its connection open.
+_sender_thread = ThreadPoolExecutor(max_workers=1, thread_name_prefix="live-events")
+_sender_loop = asyncio.Runner()
 
 
 def get_listing_topic(listing_id: UUID) -> str:
@@ -41,12 +48,16 @@ def publish_event(*, topics: Iterable[str], resource: str, **payload: Any) -> No
     transaction.on_commit(lambda: _send_to_topics(unique_topics, message))
 
 
-@async_to_sync
-async def _send_to_topics(topics: set[str], message: dict[str, Any]) -> None:
+def _send_to_topics(topics: set[str], message: dict[str, Any]) -> None:
+    deadline = time.monotonic() + EVENT_LIFETIME_SECONDS
+    _sender_thread.submit(lambda: _sender_loop.run(_send_before(deadline, topics, message)))
+
+
+async def _send_before(deadline: float, topics: set[str], message: dict[str, Any]) -> None:
     channel_layer = get_channel_layer()
     assert channel_layer is not None
     try:
-        async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
+        async with asyncio.timeout(deadline - time.monotonic()):
             for topic in topics:
                 await channel_layer.group_send(topic, message)
     except (OSError, RedisError) as error:

@@ -58,12 +58,13 @@ class OpenFirmOfferSerializer(DealerOfferTermsSerializer):
 
 
 class DealerListingSerializer(ListingCardSerializer):
-    guide_price = serializers.SerializerMethodField(help_text="The balanced price.")
+    guide_price = serializers.IntegerField(allow_null=True, help_text="The balanced price.")
     firm_offer = OpenFirmOfferSerializer(allow_null=True)
 
-    def get_guide_price(self, row: dict[str, Any]) -> int | None:
+    def compute_values(self, row: dict[str, Any]) -> dict[str, Any]:
         guide_prices = calculate_guide_prices(row)
-        return guide_prices["balanced"] if guide_prices else None
+        guide_price = guide_prices["balanced"] if guide_prices else None
+        return {**super().compute_values(row), "guide_price": guide_price}
 
 
 class DealerListingListView(ExploreView):

@@ -3,6 +3,7 @@ from typing import Any
 import django_filters
 from django import forms
 from django.db.models import QuerySet
+from django.http import QueryDict
 from drf_spectacular.utils import extend_schema_field
 from rest_framework.generics import ListAPIView
 
@@ -48,6 +49,15 @@ class ExploreFilterSet(django_filters.FilterSet):  # type: ignore[misc]
     ordering = django_filters.ChoiceFilter(
         method="apply_ordering", choices=[(ordering, ordering) for ordering in ORDERINGS]
     )
+
+    def __init__(self, data: QueryDict, **options: Any) -> None:
+        # django-filter deep-copies every base filter twice per request, used or not.
+        self.base_filters = {
+            name: base_filter
+            for name, base_filter in type(self).base_filters.items()
+            if name in data
+        }
+        super().__init__(data, **options)
 
     def apply_search(self, rows: QuerySet[Listing], name: str, text: str) -> QuerySet[Listing]:
         return rows.filter(build_search_condition(text))

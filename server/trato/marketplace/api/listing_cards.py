@@ -1,7 +1,8 @@
+from functools import cached_property
 from typing import Any
 
-from django.core.files.storage import default_storage
-from drf_spectacular.utils import extend_schema_field
+from django.conf import settings
+from django.utils import timezone
 from rest_framework import serializers
 
 from trato.catalog.models import VehicleType, format_model_name
@@ -33,33 +34,39 @@ class ListingCardSerializer(serializers.Serializer[dict[str, Any]]):
     """A row of `list_card_rows`."""
 
     id = serializers.UUIDField()
-    title = serializers.SerializerMethodField()
+    title = serializers.CharField()
     status = serializers.ChoiceField(Listing.Status.choices)
     vehicle_type = serializers.ChoiceField(VehicleType.choices)
     year = serializers.IntegerField()
     km = serializers.IntegerField()
     owner_count = serializers.IntegerField()
     transmission = serializers.ChoiceField(Listing.Transmission.choices)
-    city_name = serializers.CharField(source="city__name")
-    thumbnail_url = serializers.SerializerMethodField()
+    city_name = serializers.CharField()
+    thumbnail_url = serializers.CharField(allow_null=True)
     asking_price = serializers.IntegerField()
-    price_rating = serializers.SerializerMethodField()
+    price_rating = serializers.ChoiceField(PriceRating.choices, allow_null=True)
     top_bid_amount = serializers.IntegerField(help_text="0 when there is no open bid.")
     bid_count = serializers.IntegerField()
     is_in_showroom = serializers.BooleanField()
     is_favourite = serializers.BooleanField()
     published_at = serializers.DateTimeField()
 
-    def get_title(self, row: dict[str, Any]) -> str:
+    def to_representation(self, row: dict[str, Any]) -> dict[str, Any]:
+        """The columns are ready for JSON. Passing each through its field doubles a page's time."""
+        values = row | self.compute_values(row)
+        return {name: values[name] for name in self._declared_fields}
+
+    def compute_values(self, row: dict[str, Any]) -> dict[str, Any]:
         name = format_model_name(row["make__name"], row["model__name"], row["model__is_other"])
-        return f"{name} {row['year']}"
+        thumbnail = row["cover_thumbnail"]
+        return {
+            "title": f"{name} {row['year']}",
+            "city_name": row["city__name"],
+            "thumbnail_url": self.media_url + thumbnail if thumbnail else None,
+            "price_rating": calculate_price_rating(row),
+            "published_at": row["published_at"].astimezone(timezone.get_default_timezone()),
+        }
 
-    def get_thumbnail_url(self, row: dict[str, Any]) -> str | None:
-        if not row["cover_thumbnail"]:
-            return None
-        path = default_storage.url(row["cover_thumbnail"])
-        return str(self.context["request"].build_absolute_uri(path))
-
-    @extend_schema_field(PRICE_RATING_SCHEMA)
-    def get_price_rating(self, row: dict[str, Any]) -> PriceRating | None:
-        return calculate_price_rating(row)
+    @cached_property
+    def media_url(self) -> str:
+        return str(self.context["request"].build_absolute_uri(settings.MEDIA_URL))

@@ -4,11 +4,13 @@ The text is matched against the catalog, whose size does not depend on the numbe
 """
 
 import re
+import time
+from dataclasses import dataclass
 from functools import lru_cache
 
 from django.db.models import Q
 
-from trato.catalog.models import City, VehicleModel, VehicleType, format_model_name
+from trato.catalog.models import City, VehicleModel, VehicleType
 from trato.core.text import normalize_search_text
 
 STOP_WORDS = frozenset({"de", "del", "el", "en", "la", "marca", "modelo", "in"})
@@ -19,35 +21,47 @@ VEHICLE_TYPE_BY_WORD = {
 WORD_PATTERN = re.compile(r"[^\W_]+")
 NAME_PART_PATTERN = re.compile(r"[^\W\d_]+|\d+")
 YEAR_PATTERN = re.compile(r"(19|20)[0-9]{2}")
+CATALOG_REFRESH_SECONDS = 60
+
+
+@dataclass(frozen=True)
+class SearchCatalog:
+    model_terms: dict[int, str]
+    city_terms: dict[int, str]
+    make_by_model: dict[int, int]
+
+
+@lru_cache(maxsize=1)
+def load_search_catalog(period_number: int) -> SearchCatalog:
+    """Each process reads the catalog once per `period_number`, not once per search."""
+    models = VehicleModel.objects.select_related("make")
+    cities = City.objects.filter(is_other=False)
+    return SearchCatalog(
+        model_terms={
+            model.id: _build_terms(model.full_name, *model.make.aliases, *model.aliases)
+            for model in models
+        },
+        city_terms={city.id: _build_terms(city.name) for city in cities},
+        make_by_model={model.id: model.make_id for model in models},
+    )
 
 
 def build_search_condition(text: str) -> Q:
     """Every word of `text` must start a word of the make, model or city, or be the year."""
     words = set(WORD_PATTERN.findall(normalize_search_text(text))) - STOP_WORDS
-    model_rows = list(
-        VehicleModel.objects.values_list(
-            "id", "make_id", "is_other", "make__name", "make__aliases", "name", "aliases"
-        )
-    )
-    model_terms = {
-        model_id: _build_terms(format_model_name(make, name, is_other), *make_aliases, *aliases)
-        for model_id, _, is_other, make, make_aliases, name, aliases in model_rows
-    }
-    cities = City.objects.filter(is_other=False).values_list("id", "name")
-    city_terms = {city_id: _build_terms(name) for city_id, name in cities}
+    catalog = load_search_catalog(int(time.time() // CATALOG_REFRESH_SECONDS))
 
     condition = Q()
     # Words that match only models are intersected here. As separate conditions, PostgreSQL
     # would take "toyota" and "hilux" for independent and misjudge the row count.
-    required_model_ids = set(model_terms)
+    required_model_ids = set(catalog.model_terms)
     for word in words:
-        model_ids = _find_matches(word, model_terms)
-        if other_condition := _build_non_model_condition(word, city_terms):
+        model_ids = _find_matches(word, catalog.model_terms)
+        if other_condition := _build_non_model_condition(word, catalog.city_terms):
             condition &= other_condition | Q(model_id__in=model_ids)
         else:
             required_model_ids &= model_ids
-    make_by_model = {model_id: make_id for model_id, make_id, *_ in model_rows}
-    return condition & _build_model_condition(required_model_ids, make_by_model)
+    return condition & _build_model_condition(required_model_ids, catalog.make_by_model)
 
 
 def _build_non_model_condition(word: str, city_terms: dict[int, str]) -> Q:
@@ -71,10 +85,10 @@ def _build_model_condition(model_ids: set[int], make_by_model: dict[int, int]) -
 
 
 def _find_matches(word: str, terms_by_id: dict[int, str]) -> set[int]:
-    return {row_id for row_id, terms in terms_by_id.items() if f" {word}" in terms}
+    term_prefix = f" {word}"
+    return {row_id for row_id, terms in terms_by_id.items() if term_prefix in terms}
 
 
-@lru_cache(maxsize=16_384)
 def _build_terms(*names: str) -> str:
     """Join each name from each of its parts on: "Mazda CX-5" gives " mazdacx5 cx5 5"."""
     terms = []

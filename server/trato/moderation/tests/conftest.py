@@ -19,21 +19,3 @@ def decide_report(operator_client):
         return operator_client.post(f"/operator/reports/{report.id}/{action}", {"reason": reason})
 
     return post_decision
-
-
-@pytest.fixture
-def capture_events(monkeypatch, django_capture_on_commit_callbacks):
-    """Return a function that runs an action and returns its (topic, resource) pairs."""
-
-    def run_action(action):
-        events = set()
-
-        def record_event(topics, message):
-            events.update((topic, message["event"]["resource"]) for topic in topics)
-
-        monkeypatch.setattr("trato.core.events._send_to_topics", record_event)
-        with django_capture_on_commit_callbacks(execute=True):
-            action()
-        return events
-
-    return run_action
