@@ -96,7 +96,9 @@ DATABASES = {
 }
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 5},
-    options="-c lock_timeout=10s",
+    # Requests read one page by index and join its lookups. Searching for a better join order
+    # takes longer than the query, and so does JIT compilation. The page cost suits an SSD.
+    options="-c lock_timeout=10s -c join_collapse_limit=1 -c jit=off -c random_page_cost=1.1",
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -1,3 +1,4 @@
+from functools import cached_property
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -82,7 +83,7 @@ class IntroductionSerializer(serializers.ModelSerializer[Introduction]):
     def get_vehicle(self, introduction: Introduction) -> Any:
         if introduction.status == Introduction.Status.FAILED:
             return None
-        return IntroductionVehicleSerializer(introduction.listing).data
+        return self._vehicle_serializer.to_representation(introduction.listing)
 
     @extend_schema_field(IntroductionPartySerializer(allow_null=True))
     def get_seller(self, introduction: Introduction) -> Any:
@@ -100,6 +101,11 @@ class IntroductionSerializer(serializers.ModelSerializer[Introduction]):
     def get_checklist(self, introduction: Introduction) -> list[dict[str, str | None]]:
         roles = {row.step: row.completed_by for row in introduction.completed_steps.all()}
         return [{"step": step, "completed_by": roles.get(step)} for step in ChecklistStep.values]
+
+    @cached_property
+    def _vehicle_serializer(self) -> IntroductionVehicleSerializer:
+        """One for the whole page: building a serializer's fields costs more than using them."""
+        return IntroductionVehicleSerializer()
 
     def _get_viewer(self) -> User:
         return get_user(self.context["request"])

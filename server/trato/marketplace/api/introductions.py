@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -39,7 +40,13 @@ class IntroductionListView(ListAPIView[Introduction]):
     filter_backends = ()
 
     def get_queryset(self) -> QuerySet[Introduction]:
-        return selectors.select_details(selectors.list_party_introductions(get_user(self.request)))
+        return selectors.list_party_introductions(get_user(self.request)).order_by("-created_at")
+
+    def paginate_queryset(self, queryset: Any) -> list[Introduction]:
+        """No index orders "seller or buyer", so the joins wait until the page is known."""
+        rows = super().paginate_queryset(queryset.values("id", "created_at")) or []
+        page = Introduction.objects.filter(id__in=[row["id"] for row in rows])
+        return list(selectors.select_details(page))
 
 
 @extend_schema_view(get=extend_schema(parameters=[IntroductionQuerySerializer]))

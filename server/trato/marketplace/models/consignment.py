@@ -28,7 +28,12 @@ class Consignment(BaseModel):
                 name="consignment_one_open_per_listing",
             ),
         )
-        indexes = (models.Index(fields=["status", "created_at", "id"], name="consignment_queue"),)
+        indexes = (
+            models.Index(fields=["status", "created_at", "id"], name="consignment_queue"),
+            models.Index(
+                fields=["showroom_position", "id"], condition=Q(status="approved"), name="showroom"
+            ),
+        )
 
 
 OPEN_CONSIGNMENT_STATUSES = (Consignment.Status.REQUESTED, Consignment.Status.APPROVED)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Max, QuerySet
+from django.db.models import Max, Q, QuerySet
 from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import NotFound, PermissionDenied
 
@@ -28,7 +28,7 @@ def place_bid(*, bidder: User, listing_id: UUID, amount: int) -> Bid:
     if listing.published_at is None:
         raise NotFound
 
-    own_bids = list(listing.bids.filter(bidder=bidder))
+    own_bids = list(listing.bids.filter(Q(is_current=True) | Q(amount=amount), bidder=bidder))
     if repeated_bid := next((b for b in own_bids if b.is_open and b.amount == amount), None):
         return repeated_bid
     _validate_bid(listing, amount)
@@ -36,8 +36,11 @@ def place_bid(*, bidder: User, listing_id: UUID, amount: int) -> Bid:
     previous_top_bid = (
         listing.bids.filter(status=Bid.Status.ACTIVE).select_related("bidder").first()
     )
-    listing.bids.filter(status=Bid.Status.ACTIVE).update(status=Bid.Status.OUTBID)
-    listing.bids.filter(bidder=bidder, is_current=True).update(is_current=False)
+    if previous_top_bid is not None:
+        previous_top_bid.status = Bid.Status.OUTBID
+        previous_top_bid.save(update_fields=["status"])
+    if own_bids:
+        listing.bids.filter(bidder=bidder, is_current=True).update(is_current=False)
     bid = listing.bids.create(
         bidder=bidder,
         bidder_number=own_bids[0].bidder_number if own_bids else _get_next_bidder_number(listing),
