@@ -4,6 +4,7 @@ const ID_NUMBER_PATTERNS = {
   NIT: /^\d{9,10}$/,
   PAS: /^[A-Z0-9]{5,16}$/,
 };
+const NAME_PARTICLES = ['de', 'del', 'la', 'las', 'los', 'y'];
 
 export function normalizeIdNumber(text) {
   return text.replace(/[\s.,'-]/g, '').toUpperCase();
@@ -18,8 +19,9 @@ export function formatPhone(phone) {
   return phone.replace(/^\+57(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3');
 }
 
+/** Returns "AV" for "Autos del Valle". */
 export function getInitials(name) {
-  const words = name.split(/\s+/).filter(Boolean);
+  const words = name.split(/\s+/).filter((word) => word && !NAME_PARTICLES.includes(word));
   return words
     .slice(0, 2)
     .map(([initial]) => initial.toUpperCase())

@@ -1,5 +1,3 @@
-export const INTRODUCTION_STATUSES = ['pending', 'contacted', 'closed', 'failed'];
-
 export function isIntroductionOpen({ status }) {
   return status === 'pending' || status === 'contacted';
 }

@@ -1,14 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import * as consignments from '../services/consignments';
 import { useApiMutation, usePagedQuery } from './api';
 
 const CHANGED_RESOURCES = ['consignments', 'my-listings', 'listings', 'dealer-offers'];
+// The server sends no live event to a visitor of the showroom.
+const SHOWROOM_REFETCH_INTERVAL_MS = 30_000;
 
+/** Refetches while its screen is focused, and on returning to it. */
 export function useShowroom() {
   return usePagedQuery({
     queryKey: ['consignments', 'showroom'],
     fetchFirstPage: consignments.fetchShowroom,
+    subscribed: useIsFocused(),
+    refetchInterval: SHOWROOM_REFETCH_INTERVAL_MS,
     meta: { persist: true },
   });
 }

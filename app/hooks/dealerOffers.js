@@ -1,13 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import * as dealerOffers from '../services/dealerOffers';
 import { useApiMutation, usePagedQuery } from './api';
+import { DEAL_RESOURCES, useIntroductionMutation } from './introductions';
 
 const RESOURCE = 'dealer-offers';
 
+function getOptInQueryKey(listingId) {
+  return [RESOURCE, 'opt-in', listingId];
+}
+
 export function useDealerOptIn(listingId) {
   return useQuery({
-    queryKey: [RESOURCE, 'opt-in', listingId],
+    queryKey: getOptInQueryKey(listingId),
     queryFn: () => dealerOffers.fetchOptIn(listingId),
   });
 }
@@ -23,6 +28,7 @@ export function useDealerListings(params) {
   return usePagedQuery({
     queryKey: [RESOURCE, 'listings', params],
     fetchFirstPage: () => dealerOffers.fetchDealerListings(params),
+    placeholderData: keepPreviousData,
   });
 }
 
@@ -33,17 +39,31 @@ export function useFirmOffers(status) {
   });
 }
 
+/** Caches the response, so that the screen changes before the refetch ends. */
+function useOptInMutation(sendRequest) {
+  const queryClient = useQueryClient();
+  return useApiMutation(
+    async (listingId) => {
+      queryClient.setQueryData(getOptInQueryKey(listingId), await sendRequest(listingId));
+    },
+    [RESOURCE, 'my-listings'],
+  );
+}
+
 export function useEnableDealerOffers() {
-  return useApiMutation(dealerOffers.enableDealerOffers, [RESOURCE, 'my-listings']);
+  return useOptInMutation(dealerOffers.enableDealerOffers);
 }
 
 export function useDisableDealerOffers() {
-  return useApiMutation(dealerOffers.disableDealerOffers, [RESOURCE, 'my-listings']);
+  return useOptInMutation(dealerOffers.disableDealerOffers);
 }
 
 export function useChooseDealerOffer() {
-  const resources = [RESOURCE, 'my-listings', 'listings', 'bids', 'introductions', 'consignments'];
-  return useApiMutation(dealerOffers.chooseOffer, resources);
+  return useIntroductionMutation(dealerOffers.chooseOffer, [
+    ...DEAL_RESOURCES,
+    RESOURCE,
+    'consignments',
+  ]);
 }
 
 export function useSubmitDealerOffer() {

@@ -4,9 +4,10 @@ import { formatPesos } from '../../domain/money';
 import { formatPercent } from '../../domain/numbers';
 import { formatTimeAgo } from '../../i18n/dates';
 import { Avatar, Button, Caption, Card, Column, Row, Tag, Text } from '../base';
+import { IntroductionButton } from '../introductions/IntroductionButton';
 import { IntroductionStatusTag } from '../introductions/IntroductionStatusTag';
 
-export function InboxBidCard({ bid, askingPrice, onAccept, onDecline, onOpenIntroduction }) {
+export function InboxBidCard({ bid, askingPrice, onAccept, onDecline }) {
   const { t } = useTranslation();
   const isTopBid = bid.status === 'active';
   const isOpen = isTopBid || bid.status === 'outbid';
@@ -23,7 +24,7 @@ export function InboxBidCard({ bid, askingPrice, onAccept, onDecline, onOpenIntr
           </Row>
           <Row gap={null} justify="space-between" wrap>
             <Caption>{formatTimeAgo(bid.created_at)}</Caption>
-            <BidStanding bid={bid} askingPrice={askingPrice} />
+            <BidStatus bid={bid} askingPrice={askingPrice} />
           </Row>
         </Column>
       </Row>
@@ -46,18 +47,16 @@ export function InboxBidCard({ bid, askingPrice, onAccept, onDecline, onOpenIntr
         </Row>
       )}
       {bid.status === 'accepted' && (
-        <Button
+        <IntroductionButton
+          introductionId={bid.introduction_id}
           variant={bid.introduction_status === 'failed' ? 'secondary' : 'primary'}
-          isCompact
-          label={t('deals.inbox.openIntroduction')}
-          onPress={onOpenIntroduction}
         />
       )}
     </Card>
   );
 }
 
-function BidStanding({ bid, askingPrice }) {
+function BidStatus({ bid, askingPrice }) {
   const { t } = useTranslation();
   if (bid.status === 'active') return <Tag tone="success" label={t('deals.inbox.topBid')} />;
   if (bid.status === 'outbid') {

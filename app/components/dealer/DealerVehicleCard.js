@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { formatPesos } from '../../domain/money';
 import { Button, Caption, Card, Column, DetailRow, Divider } from '../base';
-import { VehicleLink } from './VehicleLink';
+import { VehicleLink } from '../listings/VehicleLink';
 
 export function DealerVehicleCard({ listing, onOffer }) {
   const { t } = useTranslation();
   const { guide_price: guidePrice, firm_offer: firmOffer } = listing;
-  const ownerText = t('dealer.desk.ownerCount', { count: listing.owner_count });
+  const ownerText = t('dealer.tab.ownerCount', { count: listing.owner_count });
   return (
     <Card testID="card">
       <VehicleLink listing={listing} isLarge>
@@ -15,17 +15,17 @@ export function DealerVehicleCard({ listing, onOffer }) {
       </VehicleLink>
       <Divider />
       <Column gap="xs">
-        <DetailRow label={t('dealer.desk.askingPrice')} value={formatPesos(listing.asking_price)} />
+        <DetailRow label={t('dealer.tab.askingPrice')} value={formatPesos(listing.asking_price)} />
         <DetailRow
-          label={t('dealer.desk.guidePrice')}
-          value={guidePrice ? formatPesos(guidePrice) : t('dealer.desk.noGuidePrice')}
+          label={t('dealer.tab.guidePrice')}
+          value={guidePrice ? formatPesos(guidePrice) : t('dealer.tab.noGuidePrice')}
         />
         {listing.top_bid_amount > 0 && (
-          <DetailRow label={t('dealer.desk.topBid')} value={formatPesos(listing.top_bid_amount)} />
+          <DetailRow label={t('dealer.tab.topBid')} value={formatPesos(listing.top_bid_amount)} />
         )}
         {firmOffer && (
           <DetailRow
-            label={t('dealer.desk.firmOffer')}
+            label={t('dealer.tab.firmOffer')}
             value={formatPesos(firmOffer.amount)}
             color="success"
           />
@@ -34,7 +34,7 @@ export function DealerVehicleCard({ listing, onOffer }) {
       <Button
         isCompact
         variant={firmOffer ? 'secondary' : 'primary'}
-        label={t(firmOffer ? 'dealer.desk.revise' : 'dealer.desk.submit')}
+        label={t(firmOffer ? 'dealer.tab.revise' : 'dealer.tab.submit')}
         onPress={onOffer}
       />
     </Card>

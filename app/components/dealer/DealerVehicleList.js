@@ -20,7 +20,7 @@ export function DealerVehicleList() {
   const query = useDealerListings(params);
   const [isFiltering, setIsFiltering] = useState(false);
   const [selectedListing, setSelectedListing] = useState(null);
-  const emptyKey = `dealer.desk.empty.${isNarrowed ? 'filtered' : 'vehicles'}`;
+  const emptyKey = `dealer.tab.empty.${isNarrowed ? 'filtered' : 'vehicles'}`;
 
   return (
     <>
@@ -41,7 +41,7 @@ export function DealerVehicleList() {
             icon={isNarrowed ? SearchX : Store}
             title={t(`${emptyKey}.title`)}
             message={t(`${emptyKey}.message`)}
-            actionLabel={isNarrowed && t('dealer.desk.clearFilters')}
+            actionLabel={isNarrowed && t('dealer.tab.clearFilters')}
             onAction={clearSearch}
           />
         }

@@ -8,11 +8,11 @@ import { useFirmOffers, useWithdrawDealerOffer } from '../../hooks/dealerOffers'
 import { formatTimeAgo } from '../../i18n/dates';
 import { Button, Caption, Card, Column, Divider, Row, Text } from '../base';
 import { ConfirmSheet, EmptyState, PagedList } from '../feedback';
+import { IntroductionButton } from '../introductions/IntroductionButton';
+import { VehicleLink } from '../listings/VehicleLink';
 import { VehicleRow } from '../listings/VehicleRow';
 import { OfferSheet } from './OfferSheet';
 import { OfferStatus } from './OfferStatus';
-import { IntroductionButton } from './ReceivedOfferCard';
-import { VehicleLink } from './VehicleLink';
 
 /** The firm's offers that have `status`. */
 export function FirmOfferList({ status, onViewVehicles }) {
@@ -25,7 +25,7 @@ export function FirmOfferList({ status, onViewVehicles }) {
 
   async function confirmWithdrawal() {
     await withdrawOffer.mutateAsync(offerToWithdraw.id);
-    toast.showSuccess(t('dealer.desk.withdrawn'));
+    toast.showSuccess(t('dealer.tab.withdrawn'));
   }
 
   return (
@@ -42,9 +42,9 @@ export function FirmOfferList({ status, onViewVehicles }) {
         empty={
           <EmptyState
             icon={Gavel}
-            title={t(`dealer.desk.empty.${status}.title`)}
-            message={t(`dealer.desk.empty.${status}.message`)}
-            actionLabel={t('dealer.desk.viewVehicles')}
+            title={t(`dealer.tab.empty.${status}.title`)}
+            message={t(`dealer.tab.empty.${status}.message`)}
+            actionLabel={t('dealer.tab.viewVehicles')}
             onAction={onViewVehicles}
           />
         }
@@ -59,9 +59,9 @@ export function FirmOfferList({ status, onViewVehicles }) {
       {offerToWithdraw && (
         <ConfirmSheet
           isDestructive
-          title={t('dealer.desk.withdrawTitle')}
-          message={t('dealer.desk.withdrawMessage')}
-          confirmLabel={t('dealer.desk.withdrawConfirm')}
+          title={t('dealer.tab.withdrawTitle')}
+          message={t('dealer.tab.withdrawMessage')}
+          confirmLabel={t('dealer.tab.withdrawConfirm')}
           onConfirm={confirmWithdrawal}
           onClose={() => setOfferToWithdraw(null)}
         >
@@ -95,21 +95,21 @@ function FirmOfferCard({ offer, onRevise, onWithdraw }) {
           <Button
             isCompact
             variant="secondary"
-            label={t('dealer.desk.withdraw')}
+            label={t('dealer.tab.withdraw')}
             onPress={onWithdraw}
           />
           <Button
             isCompact
             flex={1}
             variant="secondary"
-            label={t('dealer.desk.revise')}
+            label={t('dealer.tab.revise')}
             onPress={onRevise}
           />
         </Row>
       )}
       {offer.introduction_id && <IntroductionButton introductionId={offer.introduction_id} />}
       {offer.status === 'chosen' && !offer.introduction_id && (
-        <Caption>{t('dealer.desk.handledByAuthor')}</Caption>
+        <Caption>{t('dealer.tab.handledByAuthor')}</Caption>
       )}
     </Card>
   );

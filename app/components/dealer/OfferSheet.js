@@ -32,40 +32,40 @@ export function OfferSheet({ listing, openOffer, onClose }) {
 
   const sendOffer = form.submitWith(async () => {
     await submitOffer.mutateAsync({ listingId: listing.id, amount, validUntil });
-    toast.showSuccess(t('dealer.desk.sent'));
+    toast.showSuccess(t('dealer.tab.sent'));
     onClose();
   });
 
   return (
-    <Sheet title={t(openOffer ? 'dealer.desk.revise' : 'dealer.desk.firmOffer')} onClose={onClose}>
+    <Sheet title={t(openOffer ? 'dealer.tab.revise' : 'dealer.tab.firmOffer')} onClose={onClose}>
       <VehicleRow
         vehicle={listing}
-        subtitle={`${t('dealer.desk.askingPrice')}: ${formatPesos(listing.asking_price)}`}
+        subtitle={`${t('dealer.tab.askingPrice')}: ${formatPesos(listing.asking_price)}`}
       >
         {listing.guide_price > 0 && (
-          <Caption>{`${t('dealer.desk.guidePrice')}: ${formatPesos(listing.guide_price)}`}</Caption>
+          <Caption>{`${t('dealer.tab.guidePrice')}: ${formatPesos(listing.guide_price)}`}</Caption>
         )}
       </VehicleRow>
       <AmountField
         control={control}
         name="amount"
-        label={t('dealer.desk.amount')}
-        hint={openOffer && t('dealer.desk.replacesOffer')}
+        label={t('dealer.tab.amount')}
+        hint={openOffer && t('dealer.tab.replacesOffer')}
       />
       {amount > listing.asking_price && (
-        <Notice tone="warning" icon={TriangleAlert} message={t('dealer.desk.aboveAskingPrice')} />
+        <Notice tone="warning" icon={TriangleAlert} message={t('dealer.tab.aboveAskingPrice')} />
       )}
       <ChoiceField
         control={control}
         name="dayCount"
-        label={t('dealer.desk.validity')}
+        label={t('dealer.tab.validity')}
         hint={t('dealer.validUntil', { date: formatDate(validUntil) })}
         options={VALIDITY_DAY_COUNTS.map((count) => ({
           value: count,
-          label: t('dealer.desk.dayCount', { count }),
+          label: t('dealer.tab.dayCount', { count }),
         }))}
       />
-      <Button label={t('dealer.desk.send')} isLoading={form.isSubmitting} onPress={sendOffer} />
+      <Button label={t('dealer.tab.send')} isLoading={form.isSubmitting} onPress={sendOffer} />
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { formatPesos } from '../../domain/money';
 import { formatPercent } from '../../domain/numbers';
 import { Avatar, Button, Caption, Card, Column, Row, Tag, Text } from '../base';
+import { IntroductionButton } from '../introductions/IntroductionButton';
 import { OfferStatus } from './OfferStatus';
 
 /** Without `onChoose` it only describes the offer. */
@@ -40,17 +40,5 @@ export function ReceivedOfferCard({ offer, askingPrice, isBest = false, onChoose
       )}
       {offer.introduction_id && <IntroductionButton introductionId={offer.introduction_id} />}
     </Card>
-  );
-}
-
-export function IntroductionButton({ introductionId }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      isCompact
-      label={t('dealer.viewIntroduction')}
-      onPress={() => navigation.navigate('Introduction', { introductionId })}
-    />
   );
 }

@@ -1,19 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import Gavel from 'lucide-react-native/icons/gavel';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sortOffersByStatus } from '../../domain/dealerOffers';
-import { formatPesos } from '../../domain/money';
-import {
-  useChooseDealerOffer,
-  useDisableDealerOffers,
-  useReceivedDealerOffers,
-} from '../../hooks/dealerOffers';
+import { useDisableDealerOffers, useReceivedDealerOffers } from '../../hooks/dealerOffers';
 import { Button, Notice, SectionHeader } from '../base';
 import { ConfirmSheet, EmptyState, PagedList } from '../feedback';
-import { OwnVehicleRow } from './OwnVehicleRow';
+import { OwnVehicleRow } from '../listings/OwnVehicleRow';
+import { ChooseOfferSheet } from './ChooseOfferSheet';
 import { ReceivedOfferCard } from './ReceivedOfferCard';
 
 /** The offers on an opted-in listing. `unavailableReason` says why no more can arrive. */
@@ -86,35 +80,5 @@ export function ReceivedOfferList({ listing, unavailableReason }) {
         />
       )}
     </>
-  );
-}
-
-function ChooseOfferSheet({ offer, listing, onClose }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const chooseOffer = useChooseDealerOffer();
-
-  async function openIntroduction() {
-    const introduction = await chooseOffer.mutateAsync(offer.id);
-    navigation.navigate('Introduction', { introductionId: introduction.id });
-  }
-
-  return (
-    <ConfirmSheet
-      title={t('dealer.offers.chooseTitle')}
-      message={t('dealer.offers.chooseMessage')}
-      confirmLabel={t('dealer.offers.chooseConfirm')}
-      onConfirm={openIntroduction}
-      onClose={onClose}
-    >
-      <ReceivedOfferCard offer={offer} askingPrice={listing.asking_price} />
-      {listing.top_bid_amount > offer.amount && (
-        <Notice
-          tone="warning"
-          icon={Gavel}
-          message={t('dealer.offers.higherBid', { amount: formatPesos(listing.top_bid_amount) })}
-        />
-      )}
-    </ConfirmSheet>
   );
 }

@@ -1,7 +1,16 @@
-import { Avatar, Caption, Column, Row, Text } from '../base';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import { Avatar, Caption, Column, Icon, Row, Text } from '../base';
 
 /** Identifies a partner or an applying company. `children` follow the subtitle. */
-export function FirmRow({ name, subtitle, isLarge = false, isMuted = false, trailing, children }) {
+export function FirmRow({
+  name,
+  subtitle,
+  isLarge = false,
+  isMuted = false,
+  hasChevron = false,
+  children,
+}) {
   return (
     <Row>
       <Avatar name={name} tone={isMuted ? 'neutral' : 'brand'} size={isLarge ? 56 : 44} isFirm />
@@ -10,7 +19,7 @@ export function FirmRow({ name, subtitle, isLarge = false, isMuted = false, trai
         <Caption>{subtitle}</Caption>
         {children}
       </Column>
-      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} color="secondaryText" />}
     </Row>
   );
 }

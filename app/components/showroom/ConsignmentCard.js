@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatPesos } from '../../domain/money';
 import { Card, DetailRow, Divider, Notice, PlateBadge, Row, Tag, Text } from '../base';
-import { VehicleLink } from '../dealer/VehicleLink';
+import { VehicleLink } from '../listings/VehicleLink';
 import { ContactRow } from '../account/ContactRow';
 
 /** A consignment as the operator sees it, between its `header` and its actions. */

@@ -2,7 +2,6 @@ export const dealer = {
   askingPrice: 'Asking {{price}}',
   validUntil: 'Valid until {{date}}',
   validToday: 'Expires today',
-  viewIntroduction: 'View introduction',
   offerStatuses: { chosen: 'Chosen', expired: 'Expired' },
 
   offers: {
@@ -43,6 +42,7 @@ export const dealer = {
       'We will share your name, contact and plate with the dealer. The other offers expire and private bids are declined.',
     higherBid: 'A private buyer bids more: {{amount}}.',
     chooseConfirm: 'Yes, choose it',
+    chosen: 'You chose the offer.',
     disable: 'Stop receiving offers',
     disableTitle: 'Stop receiving offers?',
     disableMessage:
@@ -50,7 +50,7 @@ export const dealer = {
     disableConfirm: 'Yes, stop them',
   },
 
-  desk: {
+  tab: {
     sections: { vehicles: 'Vehicles', open: 'Open', chosen: 'Won', expired: 'Expired' },
     askingPrice: 'Asking price',
     guidePrice: 'Price guide',

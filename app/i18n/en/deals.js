@@ -15,7 +15,6 @@ export const deals = {
     statuses: { accepted: 'Accepted', declined: 'Declined', withdrawn: 'Withdrawn' },
     accept: 'Accept',
     decline: 'Decline',
-    openIntroduction: 'Open the introduction',
     anonymityNote: 'You see their details when you accept a bid.',
     pausedNote: 'Your listing is paused: no new bids arrive, but you can accept these.',
     emptyTitle: 'No bids yet',
@@ -37,6 +36,7 @@ export const deals = {
   },
 
   introduction: {
+    open: 'Open the introduction',
     title: 'Your introduction',
     operatorTitle: 'Introduction',
     offline: 'No connection. These details are saved.',

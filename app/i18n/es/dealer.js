@@ -2,7 +2,6 @@ export const dealer = {
   askingPrice: 'Pides {{price}}',
   validUntil: 'Vale hasta el {{date}}',
   validToday: 'Vence hoy',
-  viewIntroduction: 'Ver trato',
   offerStatuses: { chosen: 'Elegida', expired: 'Vencida' },
 
   offers: {
@@ -43,6 +42,7 @@ export const dealer = {
       'Compartiremos tu nombre, tu contacto y la placa con el concesionario. Las demás ofertas vencen y las de particulares se rechazan.',
     higherBid: 'Un particular ofrece más: {{amount}}.',
     chooseConfirm: 'Sí, elegir',
+    chosen: 'Elegiste la oferta.',
     disable: 'Dejar de recibir ofertas',
     disableTitle: '¿Dejas de recibir ofertas?',
     disableMessage:
@@ -50,7 +50,7 @@ export const dealer = {
     disableConfirm: 'Sí, dejar de recibirlas',
   },
 
-  desk: {
+  tab: {
     sections: { vehicles: 'Vehículos', open: 'Vigentes', chosen: 'Ganadas', expired: 'Vencidas' },
     askingPrice: 'Precio pedido',
     guidePrice: 'Guía de precios',

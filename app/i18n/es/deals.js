@@ -15,7 +15,6 @@ export const deals = {
     statuses: { accepted: 'Aceptada', declined: 'Rechazada', withdrawn: 'Retirada' },
     accept: 'Aceptar',
     decline: 'Rechazar',
-    openIntroduction: 'Ver el trato',
     anonymityNote: 'Verás sus datos cuando aceptes una oferta.',
     pausedNote: 'Tu publicación está pausada: no llegan ofertas nuevas, pero puedes aceptar estas.',
     emptyTitle: 'Aún no hay ofertas',
@@ -37,6 +36,7 @@ export const deals = {
   },
 
   introduction: {
+    open: 'Ver el trato',
     title: 'Tu trato',
     operatorTitle: 'Trato',
     offline: 'Sin conexión. Estos datos están guardados.',

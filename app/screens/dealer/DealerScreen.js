@@ -19,7 +19,7 @@ export function DealerScreen() {
     >
       <View style={styles.sections}>
         <SectionChips
-          labels={t('dealer.desk.sections', { returnObjects: true })}
+          labels={t('dealer.tab.sections', { returnObjects: true })}
           section={section}
           onSelect={setSection}
         />

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Caption, Icon, Row } from '../../components/base';
-import { AcceptBidSheet, DeclineBidSheet } from '../../components/bidsInbox/BidDecisionSheets';
+import { AcceptBidSheet } from '../../components/bidsInbox/AcceptBidSheet';
+import { DeclineBidSheet } from '../../components/bidsInbox/DeclineBidSheet';
 import { InboxBidCard } from '../../components/bidsInbox/InboxBidCard';
 import { InboxHeader } from '../../components/bidsInbox/InboxHeader';
 import { EmptyState, PagedList } from '../../components/feedback';
@@ -23,10 +24,6 @@ export function BidsInboxScreen({ navigation, route }) {
   const topBid = bidsQuery.data?.find((bid) => bid.status === 'active');
   const isInactive = listing && (listing.status !== 'active' || listing.is_in_showroom);
 
-  function openIntroduction(introductionId) {
-    navigation.navigate('Introduction', { introductionId });
-  }
-
   return (
     <Screen title={t('deals.inbox.title')} isScrollable={false}>
       <PagedList
@@ -38,7 +35,6 @@ export function BidsInboxScreen({ navigation, route }) {
             askingPrice={listing?.asking_price}
             onAccept={() => setBidToAccept(bid)}
             onDecline={() => setBidToDecline(bid)}
-            onOpenIntroduction={() => openIntroduction(bid.introduction_id)}
           />
         )}
         footer={
@@ -66,7 +62,6 @@ export function BidsInboxScreen({ navigation, route }) {
           bid={bidToAccept}
           topBid={topBid}
           askingPrice={listing?.asking_price}
-          onAccepted={(introduction) => openIntroduction(introduction.id)}
           onClose={() => setBidToAccept(null)}
         />
       )}

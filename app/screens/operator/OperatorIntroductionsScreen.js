@@ -2,11 +2,10 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '../../components/base';
 import { EmptyState, PagedList } from '../../components/feedback';
 import { IntroductionCard } from '../../components/introductions/IntroductionCard';
 import { Screen } from '../../components/navigation';
-import { INTRODUCTION_STATUSES } from '../../domain/introductions';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { useOperatorIntroductions } from '../../hooks/introductions';
 
 export function OperatorIntroductionsScreen() {
@@ -18,16 +17,11 @@ export function OperatorIntroductionsScreen() {
       <PagedList
         query={query}
         header={
-          <ChipRow>
-            {INTRODUCTION_STATUSES.map((status) => (
-              <Chip
-                key={status}
-                label={t(`deals.introduction.statuses.${status}`)}
-                isSelected={status === selectedStatus}
-                onPress={() => setSelectedStatus(status)}
-              />
-            ))}
-          </ChipRow>
+          <SectionChips
+            labels={t('deals.introduction.statuses', { returnObjects: true })}
+            section={selectedStatus}
+            onSelect={setSelectedStatus}
+          />
         }
         renderItem={({ item }) => <IntroductionCard introduction={item} />}
         empty={

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionChips } from '../../components/navigation/SectionChips';
 import { Screen } from '../../components/navigation';
-import { ApplicationList, PartnerList } from '../../components/partners/PartnerLists';
+import { PartnerApplicationList } from '../../components/partners/PartnerApplicationList';
+import { PartnerList } from '../../components/partners/PartnerList';
 
 export function OperatorPartnersScreen() {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function OperatorPartnersScreen() {
       {section === 'partners' ? (
         <PartnerList header={header} onShowApplications={() => setSection('pending')} />
       ) : (
-        <ApplicationList status={section} header={header} />
+        <PartnerApplicationList status={section} header={header} />
       )}
     </Screen>
   );

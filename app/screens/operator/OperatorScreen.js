@@ -33,8 +33,8 @@ export function OperatorScreen({ navigation }) {
       <QueryView query={summary} skeleton={<PendingWorkSkeleton />}>
         {({ pending_counts: counts, setup }) => (
           <>
-            <PendingWork counts={counts} onOpenRoute={openRoute} />
             <SetupSteps setup={setup} onOpenRoute={openRoute} />
+            <PendingWork counts={counts} onOpenRoute={openRoute} />
           </>
         )}
       </QueryView>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, IconWell } from '../../components/base';
 import { Screen } from '../../components/navigation';
-import { ConsignmentIntro } from '../../components/showroom/ConsignmentSteps';
+import { ConsignmentIntro } from '../../components/showroom/ConsignmentIntro';
 import { useRequireMember } from '../../context/SignInContext';
 import { openRoute } from '../../navigation/openRoute';
 

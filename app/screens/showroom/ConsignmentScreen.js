@@ -1,21 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, PageIntro } from '../../components/base';
-import { OwnVehicleRow } from '../../components/dealer/OwnVehicleRow';
-import { ConfirmSheet, QueryView } from '../../components/feedback';
+import { OwnVehicleRow } from '../../components/listings/OwnVehicleRow';
+import { QueryView } from '../../components/feedback';
 import { Screen } from '../../components/navigation';
-import { ConsignmentIntro, ConsignmentSteps } from '../../components/showroom/ConsignmentSteps';
-import { useDevice } from '../../context/DeviceContext';
-import { useToast } from '../../context/ToastContext';
+import { CancelConsignmentButton } from '../../components/showroom/CancelConsignmentButton';
+import { ConsignmentIntro } from '../../components/showroom/ConsignmentIntro';
+import { ConsignmentSteps } from '../../components/showroom/ConsignmentSteps';
+import { RequestConsignmentButton } from '../../components/showroom/RequestConsignmentButton';
 import { formatPesos } from '../../domain/money';
-import {
-  useCancelConsignment,
-  useConsignmentOverview,
-  useRequestConsignment,
-} from '../../hooks/consignments';
+import { useConsignmentOverview } from '../../hooks/consignments';
 
 // A rejected or cancelled request has no step: the seller starts again.
 const STEP_INDEX_BY_STATUS = { requested: 0, approved: 1, sold: 3 };
@@ -29,13 +25,16 @@ export function ConsignmentScreen({ route }) {
     <Screen
       title={t('dealer.consignment.title')}
       onRefresh={query.refetch}
-      footer={overview?.is_for_sale && !hasProgress && <RequestButton listing={overview.listing} />}
+      footer={
+        overview?.is_for_sale &&
+        !hasProgress && <RequestConsignmentButton listing={overview.listing} />
+      }
     >
       <QueryView query={query}>
         {() => (
           <>
             <OwnVehicleRow listing={overview.listing} />
-            {hasProgress ? <Progress overview={overview} /> : <Invitation overview={overview} />}
+            {hasProgress ? <Progress overview={overview} /> : <RequestIntro overview={overview} />}
           </>
         )}
       </QueryView>
@@ -43,7 +42,7 @@ export function ConsignmentScreen({ route }) {
   );
 }
 
-function Invitation({ overview: { consignment, is_for_sale: isForSale } }) {
+function RequestIntro({ overview: { consignment, is_for_sale: isForSale } }) {
   const { t } = useTranslation();
   return (
     <>
@@ -91,70 +90,7 @@ function Progress({ overview: { consignment, listing } }) {
           onPress={() => navigation.navigate('DocumentForm')}
         />
       ) : (
-        <CancelButton consignmentId={consignment.id} />
-      )}
-    </>
-  );
-}
-
-function RequestButton({ listing }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const { notifications } = useDevice();
-  const requestConsignment = useRequestConsignment();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  async function sendRequest() {
-    await requestConsignment.mutateAsync(listing.id);
-    toast.showSuccess(t('dealer.consignment.requestSent'));
-    notifications.register();
-  }
-
-  return (
-    <>
-      <Button label={t('dealer.consignment.request')} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('dealer.consignment.requestTitle')}
-          message={t('dealer.consignment.requestMessage')}
-          confirmLabel={t('dealer.consignment.requestConfirm')}
-          onConfirm={sendRequest}
-          onClose={() => setIsConfirming(false)}
-        >
-          <Notice tone="warning" message={t('dealer.consignment.consequence')} />
-        </ConfirmSheet>
-      )}
-    </>
-  );
-}
-
-function CancelButton({ consignmentId }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const cancelConsignment = useCancelConsignment();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  async function sendCancellation() {
-    await cancelConsignment.mutateAsync(consignmentId);
-    toast.showSuccess(t('dealer.consignment.cancelled'));
-  }
-
-  return (
-    <>
-      <Button
-        variant="link"
-        label={t('dealer.consignment.cancel')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('dealer.consignment.cancelTitle')}
-          message={t('dealer.consignment.cancelMessage')}
-          confirmLabel={t('dealer.consignment.cancelConfirm')}
-          onConfirm={sendCancellation}
-          onClose={() => setIsConfirming(false)}
-        />
+        <CancelConsignmentButton consignmentId={consignment.id} />
       )}
     </>
   );

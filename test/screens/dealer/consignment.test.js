@@ -5,9 +5,10 @@ import { OperatorConsignmentsScreen } from '../../../app/screens/operator/Operat
 import { OperatorShowroomScreen } from '../../../app/screens/operator/OperatorShowroomScreen';
 import { ConsignmentScreen } from '../../../app/screens/showroom/ConsignmentScreen';
 import { ShowroomScreen } from '../../../app/screens/showroom/ShowroomScreen';
+import { pressButton } from '../../support/actions';
+import { createVehicle } from '../../support/dealers';
 import { renderScreen } from '../../support/renderScreen';
 import { createPage, createUser, getRequestBodies, server } from '../../support/server';
-import { createVehicle, pressButton } from './fixtures';
 
 function createConsignment(fields = {}) {
   return {

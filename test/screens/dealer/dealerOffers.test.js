@@ -2,6 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DealerOffersScreen } from '../../../app/screens/dealer/DealerOffersScreen';
 import { DealerScreen } from '../../../app/screens/dealer/DealerScreen';
+import { pressButton } from '../../support/actions';
+import { createVehicle } from '../../support/dealers';
 import { renderScreen } from '../../support/renderScreen';
 import {
   createErrorBody,
@@ -10,7 +12,6 @@ import {
   getRequestBodies,
   server,
 } from '../../support/server';
-import { createVehicle, pressButton } from './fixtures';
 
 const OFFERS_URL = '/listings/listing-1/dealer-offers';
 const OPT_IN_URL = '/listings/listing-1/dealer-opt-in';
@@ -140,6 +141,6 @@ describe('Dealer tab', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Ganadas' }));
 
     expect(await screen.findByText(/Quien hizo la oferta tiene los datos/)).toBeVisible();
-    expect(screen.queryByRole('button', { name: 'Ver trato' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Ver el trato' })).toBeNull();
   });
 });

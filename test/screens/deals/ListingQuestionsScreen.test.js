@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { QuestionsSection } from '../../../app/components/questions/QuestionsSection';
 import { ListingQuestionsScreen } from '../../../app/screens/deals/ListingQuestionsScreen';
+import { pressButton } from '../../support/actions';
 import { createVehicleSummary } from '../../support/deals';
 import { renderScreen } from '../../support/renderScreen';
 import {
@@ -23,10 +24,6 @@ function renderQuestions({ user = createUser(), questions = [], listingFields } 
   server.onGet('/listings/listing-1').reply(200, createVehicleSummary(listingFields));
   server.onGet(PATH).reply(200, createPage(questions));
   return renderScreen(ListingQuestionsScreen, { user, params: { listingId: 'listing-1' } });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeQuestion(text) {

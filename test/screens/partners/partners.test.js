@@ -3,15 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { OperatorPartnerApplicationScreen } from '../../../app/screens/operator/OperatorPartnerApplicationScreen';
 import { OperatorPartnerScreen } from '../../../app/screens/operator/OperatorPartnerScreen';
 import { PartnerApplicationScreen } from '../../../app/screens/partners/PartnerApplicationScreen';
+import { pressButton } from '../../support/actions';
 import { createPartner, createPartnerApplication } from '../../support/moderation';
 import { renderScreen } from '../../support/renderScreen';
 import { createErrorBody, createUser, getRequestBodies, server } from '../../support/server';
 
 const operator = createUser({ role: 'operator' });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('the applicant', () => {
   const path = '/me/partner-application';

@@ -3,13 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { OperatorReportScreen } from '../../../app/screens/operator/OperatorReportScreen';
 import { ClaimPlateScreen } from '../../../app/screens/reports/ClaimPlateScreen';
 import { ReportListingScreen } from '../../../app/screens/reports/ReportListingScreen';
+import { pressButton } from '../../support/actions';
 import { createReport } from '../../support/moderation';
 import { renderScreen } from '../../support/renderScreen';
 import { createErrorBody, createUser, getRequestBodies, server } from '../../support/server';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('reporting a listing', () => {
   const path = '/listings/listing-1/reports';

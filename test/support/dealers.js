@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 export function createVehicle(fields = {}) {
   return {
     id: 'listing-1',
@@ -12,8 +10,4 @@ export function createVehicle(fields = {}) {
     top_bid_amount: 0,
     ...fields,
   };
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatPesos } from '../../domain/money';
-import { VehicleRow } from '../listings/VehicleRow';
+import { VehicleRow } from './VehicleRow';
 
 /** The seller's vehicle with its asking price, which a draft does not have. */
 export function OwnVehicleRow({ listing }) {

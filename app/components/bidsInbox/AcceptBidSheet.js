@@ -1,22 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../context/ToastContext';
 import { formatPesos } from '../../domain/money';
-import { useAcceptBid, useDeclineBid } from '../../hooks/bidsInbox';
+import { useAcceptBid } from '../../hooks/bidsInbox';
 import { Card, DetailRow, Notice } from '../base';
 import { ConfirmSheet } from '../feedback';
 
-export function AcceptBidSheet({ bid, topBid, askingPrice, onAccepted, onClose }) {
+export function AcceptBidSheet({ bid, topBid, askingPrice, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
+  const navigation = useNavigation();
   const acceptBid = useAcceptBid();
 
   async function confirmAcceptance() {
     const introduction = await acceptBid.mutateAsync(bid.id);
-    onClose();
     toast.showSuccess(t('deals.inbox.accepted'));
-    onAccepted(introduction);
+    navigation.navigate('Introduction', { introductionId: introduction.id });
   }
 
   return (
@@ -45,27 +46,5 @@ export function AcceptBidSheet({ bid, topBid, askingPrice, onAccepted, onClose }
         />
       )}
     </ConfirmSheet>
-  );
-}
-
-export function DeclineBidSheet({ bid, onClose }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const declineBid = useDeclineBid();
-
-  async function confirmDecline() {
-    await declineBid.mutateAsync(bid.id);
-    toast.showSuccess(t('deals.inbox.declined'));
-  }
-
-  return (
-    <ConfirmSheet
-      isDestructive
-      title={t('deals.inbox.declineTitle')}
-      message={t('deals.inbox.declineMessage', { number: bid.bidder_number })}
-      confirmLabel={t('deals.inbox.declineConfirm')}
-      onConfirm={confirmDecline}
-      onClose={onClose}
-    />
   );
 }

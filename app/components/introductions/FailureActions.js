@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,24 +6,8 @@ import { useToast } from '../../context/ToastContext';
 import { canReopenListing } from '../../domain/introductions';
 import { useReopenListing } from '../../hooks/introductions';
 import { openRoute } from '../../navigation/openRoute';
-import { Button, Caption, Card, Notice } from '../base';
-import { VehicleRow } from '../listings/VehicleRow';
+import { Button } from '../base';
 import { DeleteListingSheet } from '../sell/ListingActions';
-
-export function FailureDetails({ introduction }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Notice icon={EyeOff} message={t('deals.introduction.hiddenNote')} />
-      {canReopenListing(introduction) && (
-        <Card>
-          <VehicleRow vehicle={introduction.listing} subtitle={t('deals.introduction.offSale')} />
-          <Caption>{t('deals.introduction.reopenHint')}</Caption>
-        </Card>
-      )}
-    </>
-  );
-}
 
 export function FailureActions({ introduction }) {
   const { t } = useTranslation();

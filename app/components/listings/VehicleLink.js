@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { formatKm } from '../../domain/numbers';
 import { Icon, Touchable } from '../base';
-import { VehicleRow } from '../listings/VehicleRow';
+import { VehicleRow } from './VehicleRow';
 
 /** A vehicle row that opens its Listing Detail. */
 export function VehicleLink({ listing, ...rowProps }) {
