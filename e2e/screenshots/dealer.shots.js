@@ -1,5 +1,6 @@
 import { callApi, createSeededSession } from '../support/api';
-import { getButton, getInput, getSheet, getText, openApp } from '../support/app';
+import { closeSheet, getButton, getInput, getText, openApp, selectSection } from '../support/app';
+import { findSeededListing } from '../support/deals';
 import { answerRequests, expect, failRequests, stallRequests, test } from '../support/screenshots';
 
 const EMPTY_PAGE = { next: null, results: [] };
@@ -24,21 +25,6 @@ async function openScreen(page, options) {
 
 async function openAs(page, login, path) {
   await openScreen(page, { path, session: await createSeededSession(login) });
-}
-
-async function findOwnListing(plate) {
-  const session = await createSeededSession('seller');
-  const { results } = await callApi('GET', '/me/listings', { session });
-  return { session, listing: results.find((listing) => listing.plate === plate) };
-}
-
-async function closeSheet(page) {
-  await getButton(getSheet(page), 'Cerrar').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-function selectSection(page, name) {
-  return page.getByRole('radio', { name }).click();
 }
 
 for (const { name, login, path, api } of LIST_SCREENS) {
@@ -96,7 +82,7 @@ test('Dealer tab', async ({ page, capture }) => {
 });
 
 test('received dealer offers', async ({ page, capture }) => {
-  const { session, listing } = await findOwnListing('FOS425');
+  const { session, listing } = await findSeededListing('FOS425');
   const path = `/listings/${listing.id}/dealer-offers`;
   await openScreen(page, { path, session });
   await capture('dealer-offers-loaded');
@@ -121,13 +107,13 @@ test('received dealer offers', async ({ page, capture }) => {
 });
 
 test('dealer offers before day 60', async ({ page, capture }) => {
-  const { session, listing } = await findOwnListing('LQW482');
+  const { session, listing } = await findSeededListing('LQW482');
   await openScreen(page, { path: `/listings/${listing.id}/dealer-offers`, session });
   await capture('dealer-offers-waiting');
 });
 
 test('consignment request', async ({ page, capture }) => {
-  const { session, listing } = await findOwnListing('KTZ012');
+  const { session, listing } = await findSeededListing('KTZ012');
   const path = `/listings/${listing.id}/consignment`;
   await openScreen(page, { path, session });
   await capture('dealer-consignment-requested');
@@ -136,7 +122,7 @@ test('consignment request', async ({ page, capture }) => {
 });
 
 test('consignment outcomes', async ({ page, capture }) => {
-  const { session, listing } = await findOwnListing('KTZ012');
+  const { session, listing } = await findSeededListing('KTZ012');
   const path = `/listings/${listing.id}/consignment`;
   const overview = await callApi('GET', path, { session });
   const consignments = {

@@ -1,21 +1,10 @@
 import { callApi, createListing, createSeededSession, createSession } from '../support/api';
-import { getButton, getInput, getSheet, getText, openApp } from '../support/app';
-import { createAcceptedDeal } from '../support/deals';
+import { closeSheet, getButton, getInput, getText, openApp, selectSection } from '../support/app';
+import { createAcceptedDeal, findSeededListing } from '../support/deals';
 import { expect, failRequests, stallRequests, test } from '../support/screenshots';
-
-async function findSeededListing(plate) {
-  const session = await createSeededSession('seller');
-  const { results } = await callApi('GET', '/me/listings', { session });
-  return { session, listing: results.find((row) => row.plate === plate) };
-}
 
 async function waitForText(page, text) {
   await expect(getText(page, text).first()).toBeVisible();
-}
-
-async function closeSheet(page) {
-  await getButton(getSheet(page), 'Cerrar').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 /** Captures the loading and error states of the screen at `path`, whose request is `urlPattern`. */
@@ -145,7 +134,7 @@ test('operator introductions', async ({ page, capture }) => {
   const path = '/operator/introductions';
   const session = await createSeededSession('operator');
   await openApp(page, { path, session });
-  await page.getByRole('radio', { name: 'En contacto' }).click();
+  await selectSection(page, 'En contacto');
   await waitForText(page, 'Chevrolet D-Max');
   await capture('deals-operator-list-loaded');
 

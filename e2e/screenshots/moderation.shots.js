@@ -1,19 +1,10 @@
 import { createSummary } from '../../test/support/moderation';
 import { callApi, createListing, createSeededSession, createSession } from '../support/api';
-import { getButton, getInput, getText, openApp } from '../support/app';
+import { closeSheet, getButton, getInput, getText, openApp, selectSection } from '../support/app';
 import { findOperatorRow, findReport, makeUnique, reportListing } from '../support/moderation';
 import { answerRequests, expect, failRequests, stallRequests, test } from '../support/screenshots';
 
 const EMPTY_PAGE = { next: null, results: [] };
-
-function selectSection(page, name) {
-  return page.getByRole('radio', { name }).click();
-}
-
-async function closeSheet(page) {
-  await getButton(page, 'Cerrar').click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
 
 /** Captures the error and loading states of the screen that requests `urlPattern`. */
 async function captureRequestStates({ page, capture }, name, urlPattern) {

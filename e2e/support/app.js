@@ -31,6 +31,15 @@ export function getSheet(page) {
   return page.getByRole('dialog').last();
 }
 
+export async function closeSheet(page) {
+  await getButton(getSheet(page), 'Cerrar').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+export function selectSection(page, name) {
+  return page.getByRole('radio', { name }).click();
+}
+
 export async function pickOption(page, fieldLabel, optionName) {
   await page.getByRole('button', { name: `${fieldLabel}:` }).click();
   const sheet = page.getByRole('dialog', { name: fieldLabel, exact: true });

@@ -1,4 +1,4 @@
-import { callApi, createListing, createSession, placeBid } from './api';
+import { callApi, createListing, createSeededSession, createSession, placeBid } from './api';
 
 /** Publishes a listing on which a rival bids 36,000,000 and then the buyer 38,000,000. */
 export async function createListingWithBids(listingFields) {
@@ -16,4 +16,11 @@ export async function createAcceptedDeal(listingFields) {
   const deal = await createListingWithBids(listingFields);
   const { id } = await callApi('POST', `/bids/${deal.topBid.id}/accept`, { session: deal.seller });
   return { ...deal, path: `/introductions/${id}` };
+}
+
+/** Returns the seeded seller's session and their listing with `plate`. */
+export async function findSeededListing(plate) {
+  const session = await createSeededSession('seller');
+  const { results } = await callApi('GET', '/me/listings', { session });
+  return { session, listing: results.find((listing) => listing.plate === plate) };
 }
