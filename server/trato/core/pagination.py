@@ -45,12 +45,15 @@ class KeysetPagination(BasePagination):
                 comparison(Row(*map(F, key_names)), Row(*_decode_cursor(cursor, key_fields)))
             )
 
-        rows = list(queryset[: self.page_size + 1])
+        rows = list(self.limit_queryset(queryset, self.page_size + 1))
         page = rows[: self.page_size]
         if len(rows) > self.page_size:
             next_cursor = _encode_cursor(page[-1], key_names)
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", next_cursor)
         return page
+
+    def limit_queryset(self, queryset: Any, row_count: int) -> Any:
+        return queryset[:row_count]
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"next": self.next_url, "results": data})
@@ -64,6 +67,13 @@ class KeysetPagination(BasePagination):
 
     def get_schema_operation_parameters(self, view: APIView) -> list[dict[str, Any]]:
         return [{"name": "cursor", "in": "query", "required": False, "schema": {"type": "string"}}]
+
+
+class DeferredJoinPagination(KeysetPagination):
+    """For a list that no index orders: sorts bare ids, and joins only the page's rows."""
+
+    def limit_queryset(self, queryset: Any, row_count: int) -> Any:
+        return queryset.filter(id__in=queryset.values("id")[:row_count])
 
 
 class SinglePagePagination(KeysetPagination):

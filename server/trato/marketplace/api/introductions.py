@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -11,6 +10,7 @@ from rest_framework.views import APIView
 
 from trato.accounts.authentication import get_user
 from trato.accounts.permissions import IsMember, IsOperator
+from trato.core.pagination import DeferredJoinPagination
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body, parse_query
 from trato.marketplace.api.introduction_serializers import (
@@ -37,16 +37,11 @@ class IntroductionListView(ListAPIView[Introduction]):
     """The introductions in which the user is the seller or the buyer."""
 
     serializer_class = IntroductionSerializer
+    pagination_class = DeferredJoinPagination
     filter_backends = ()
 
     def get_queryset(self) -> QuerySet[Introduction]:
-        return selectors.list_party_introductions(get_user(self.request)).order_by("-created_at")
-
-    def paginate_queryset(self, queryset: Any) -> list[Introduction]:
-        """No index orders "seller or buyer", so the joins wait until the page is known."""
-        rows = super().paginate_queryset(queryset.values("id", "created_at")) or []
-        page = Introduction.objects.filter(id__in=[row["id"] for row in rows])
-        return list(selectors.select_details(page))
+        return selectors.select_details(selectors.list_party_introductions(get_user(self.request)))
 
 
 @extend_schema_view(get=extend_schema(parameters=[IntroductionQuerySerializer]))
