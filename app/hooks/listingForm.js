@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -21,7 +22,11 @@ export function useListingForm({ listing, defaultValues, initialStep = STEPS[0] 
   const prices = guide.data?.prices;
   const form = useValidatedForm({ schema: getStepSchema(step, prices), defaultValues });
   const uploads = usePhotoUploads(form);
-  const { mutateAsync: sendListing } = useSaveListing(listing?.id);
+  const saveMutation = useSaveListing(listing?.id);
+  const isEdited = useWatch({
+    control: form.control,
+    compute: (values) => !isEqual(values, defaultValues),
+  });
   const [plate, priceBand, typedPrice] = useWatch({
     control: form.control,
     name: ['plate', 'price_band', 'asking_price'],
@@ -51,7 +56,7 @@ export function useListingForm({ listing, defaultValues, initialStep = STEPS[0] 
   async function saveListing(overrides) {
     const body = { ...toListingBody({ ...form.getValues(), ...price }, listing), ...overrides };
     try {
-      return await sendListing(body);
+      return await saveMutation.mutateAsync(body);
     } catch (error) {
       const fieldName = error.code === 'plate_taken' ? 'plate' : error.errors?.[0].attr;
       const invalidStep = findStepOfField(fieldName);
@@ -71,6 +76,9 @@ export function useListingForm({ listing, defaultValues, initialStep = STEPS[0] 
     guideVehicle,
     price,
     isPublished,
+    // A new listing is autosaved on the device.
+    hasUnsavedChanges:
+      Boolean(listing) && isEdited && !saveMutation.isPending && !saveMutation.isSuccess,
     plateStatus: {
       plate,
       isChecked: availability !== undefined,

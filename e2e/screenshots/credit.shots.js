@@ -132,7 +132,7 @@ test('advisor queue and answer', async ({ page, capture }) => {
 
   await getButton(page, 'Atrás').click();
   await capture('credit-review-confirm-discard');
-  await getButton(page, 'Salir sin enviar').click();
+  await getButton(page, 'Descartar').click();
 
   await page.getByRole('radio', { name: /^En estudio/ }).click();
   await getText(page, 'Esteban Pardo').click();

@@ -10,13 +10,18 @@ import { createFakeDevice } from './fakeDevice';
 import { server } from './server';
 
 const Stack = createStackNavigator();
+const PUSHED_STATE = {
+  index: 1,
+  routes: [{ name: 'PreviousScreen' }, { name: 'ScreenUnderTest' }],
+};
 
 /**
  * Renders one screen inside the real providers, as `user` or as a guest.
  * `adapters` are added to the fake device. The returned `navigate` mock records `(name, params)`
- * for each route that the screen opens, and `("goBack")`.
+ * for each route that the screen opens, and `("goBack")`. With `isPushed` the screen is above
+ * another one, so going back really removes it.
  */
-export async function renderScreen(Component, { user, params, isOnline, adapters } = {}) {
+export async function renderScreen(Component, { user, params, isOnline, isPushed, adapters } = {}) {
   const device = { ...createFakeDevice({ token: user && 'token-1', isOnline }), ...adapters };
   const navigate = jest.fn();
   if (user) {
@@ -31,10 +36,16 @@ export async function renderScreen(Component, { user, params, isOnline, adapters
 
   render(
     <AppProviders device={device}>
-      <NavigationShell onUnhandledAction={recordAction}>
+      <NavigationShell
+        initialState={isPushed ? PUSHED_STATE : undefined}
+        onUnhandledAction={recordAction}
+      >
         <View testID="screen-ready" />
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
+          <Stack.Screen name="PreviousScreen" listeners={{ focus: () => navigate('goBack') }}>
+            {() => null}
+          </Stack.Screen>
         </Stack.Navigator>
       </NavigationShell>
     </AppProviders>,

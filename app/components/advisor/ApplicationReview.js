@@ -12,10 +12,10 @@ import { useValidatedForm } from '../../hooks/forms';
 import { Button, Card, Notice, Row } from '../base';
 import { LoanTerms } from '../credit/LoanTerms';
 import { ConfirmSheet } from '../feedback';
+import { DiscardChangesGuard } from '../forms';
 import { Screen } from '../navigation';
 import { AnswerFields } from './AnswerFields';
 import { ApplicationSummary } from './ApplicationSummary';
-import { DiscardAnswerGuard } from './DiscardAnswerGuard';
 
 /** An undecided application, with the form that answers it. */
 export function ApplicationReview({ response, onRefresh }) {
@@ -115,7 +115,7 @@ export function ApplicationReview({ response, onRefresh }) {
       )}
       <ApplicationSummary response={response} />
       <AnswerFields control={form.control} />
-      <DiscardAnswerGuard
+      <DiscardChangesGuard
         hasChanges={isDirty && !answerMutation.isPending && !answerMutation.isSuccess}
       />
       {decision && (

@@ -3,6 +3,7 @@ export { BareInput } from './BareInput';
 export { CheckboxField } from './CheckboxField';
 export { ChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
+export { DiscardChangesGuard, DiscardChangesSheet } from './DiscardChangesGuard';
 export { Field } from './Field';
 export { Input } from './Input';
 export { MoneyField, NumberField } from './NumberField';

@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,6 @@ import { useToast } from '../../context/ToastContext';
 import { toFormValues } from '../../domain/listingForm';
 import { useListingForm } from '../../hooks/listingForm';
 import { ConfirmSheet } from '../feedback';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { ListingFormFrame } from './ListingFormFrame';
 import { StepTabs } from './StepTabs';
 
@@ -15,16 +13,15 @@ export function EditListingForm({ navigation, listing, initialStep }) {
   const { t } = useTranslation();
   const toast = useToast();
   const [initialValues] = useState(() => toFormValues(listing));
-  const [confirmation, setConfirmation] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const listingForm = useListingForm({ listing, defaultValues: initialValues, initialStep });
   const { form, step, goToStep } = listingForm;
-  const closeConfirmation = () => setConfirmation(null);
 
   async function saveChanges({ confirmsEndingOffers }) {
     try {
       await listingForm.saveListing({ confirms_ending_offers: confirmsEndingOffers });
     } catch (error) {
-      if (error.code === 'edit_ends_offers') setConfirmation('endOffers');
+      if (error.code === 'edit_ends_offers') setIsConfirming(true);
       else form.showError(error);
       return;
     }
@@ -37,11 +34,6 @@ export function EditListingForm({ navigation, listing, initialStep }) {
     validateAndSwitch();
   }
 
-  function goBack() {
-    if (isEqual(form.getValues(), initialValues)) navigation.goBack();
-    else setConfirmation('discard');
-  }
-
   return (
     <ListingFormFrame
       listingForm={listingForm}
@@ -50,20 +42,17 @@ export function EditListingForm({ navigation, listing, initialStep }) {
       subheader={<StepTabs selectedStep={step} onSelect={selectStep} />}
       submitLabel={t('sell.form.saveChanges')}
       onSubmit={() => saveChanges({ confirmsEndingOffers: false })}
-      onBack={goBack}
+      onBack={() => navigation.goBack()}
     >
-      {confirmation === 'endOffers' && (
+      {isConfirming && (
         <ConfirmSheet
           title={t('sell.form.endOffersTitle')}
           message={t('sell.form.endOffersMessage')}
           confirmLabel={t('sell.form.endOffers')}
           isDestructive
           onConfirm={() => saveChanges({ confirmsEndingOffers: true })}
-          onClose={closeConfirmation}
+          onClose={() => setIsConfirming(false)}
         />
-      )}
-      {confirmation === 'discard' && (
-        <DiscardChangesSheet onConfirm={() => navigation.goBack()} onClose={closeConfirmation} />
       )}
     </ListingFormFrame>
   );

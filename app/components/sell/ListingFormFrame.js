@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useHardwareBack } from '../../hooks/hardwareBack';
 import { Button } from '../base';
+import { DiscardChangesGuard } from '../forms';
 import { Header, Screen } from '../navigation';
 import { DetailsStep } from './steps/DetailsStep';
 import { PapersStep } from './steps/PapersStep';
@@ -56,6 +57,7 @@ export function ListingFormFrame({
       {notice}
       <Step listingForm={listingForm} navigation={navigation} />
       {children}
+      <DiscardChangesGuard hasChanges={listingForm.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import FilePen from 'lucide-react-native/icons/file-pen-line';
-import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { useDraftAutosave } from '../../hooks/forms';
 import { useListingForm } from '../../hooks/listingForm';
 import { openRoute } from '../../navigation/openRoute';
 import { Button, Notice, StepProgress } from '../base';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { DiscardChangesSheet } from '../forms';
 import { ListingFormFrame } from './ListingFormFrame';
 
 /**
@@ -32,7 +31,7 @@ export function PublishListingForm({
   const { notifications } = useDevice();
   const [isRestored, setIsRestored] = useState(Boolean(restoredValues));
   const [isSavingDraft, setIsSavingDraft] = useState(false);
-  const [confirmation, setConfirmation] = useState(null);
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const listingForm = useListingForm({
     listing: draft,
     defaultValues: restoredValues ?? initialValues,
@@ -63,7 +62,6 @@ export function PublishListingForm({
 
   function goBack() {
     if (stepIndex > 0) goToStep(STEPS[stepIndex - 1]);
-    else if (draft && !isEqual(form.getValues(), initialValues)) setConfirmation('leave');
     else navigation.goBack();
   }
 
@@ -84,7 +82,8 @@ export function PublishListingForm({
       title={t(isLastStep ? 'sell.guide.title' : 'sell.form.title')}
       subheader={<StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />}
       notice={
-        isRestored && stepIndex === 0 && <RestoredNotice onPress={() => setConfirmation('reset')} />
+        isRestored &&
+        stepIndex === 0 && <RestoredNotice onPress={() => setIsConfirmingReset(true)} />
       }
       submitLabel={isLastStep ? publishLabel : t('common.continue')}
       onSubmit={isLastStep ? publishListing : () => goToStep(STEPS[stepIndex + 1])}
@@ -98,11 +97,8 @@ export function PublishListingForm({
           onPress={saveDraft}
         />
       )}
-      {confirmation && (
-        <DiscardChangesSheet
-          onConfirm={confirmation === 'reset' ? startOver : () => navigation.goBack()}
-          onClose={() => setConfirmation(null)}
-        />
+      {isConfirmingReset && (
+        <DiscardChangesSheet onConfirm={startOver} onClose={() => setIsConfirmingReset(false)} />
       )}
     </ListingFormFrame>
   );

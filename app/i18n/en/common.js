@@ -32,6 +32,10 @@ export const common = {
   crashTitle: 'Something broke',
   crashMessage: 'It was nothing you did. Your data and drafts are still saved.',
   crashAction: 'Open again',
+  discardTitle: 'Discard what you entered?',
+  discardMessage: 'Anything that you have not saved or sent will be lost.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
   stepOf: 'Step {{step}} of {{stepCount}}',
   verbatim: '{{text}}',
 

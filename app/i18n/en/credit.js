@@ -210,9 +210,6 @@ export const credit = {
       rejected: 'Rejection sent.',
       reviewing: 'The application is under review.',
     },
-    discardTitle: 'Leave without sending?',
-    discardMessage: 'The answer that you started will be lost.',
-    discard: 'Leave without sending',
   },
   deliveries: {
     title: 'Undelivered requests',

@@ -100,10 +100,6 @@ export const sell = {
     endOffersMessage:
       'Those who bid did so on another make, model, year, mileage or history. Their bids and any dealer offers will end, and they can bid again.',
     endOffers: 'Save and decline bids',
-    discardTitle: 'Discard what you entered?',
-    discardMessage: 'Unsaved details and photos will be lost.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   plate: {
     title: 'Start with the plate',

@@ -32,6 +32,10 @@ export const common = {
   crashTitle: 'Algo falló',
   crashMessage: 'No fue por nada que hicieras. Tus datos y tus borradores siguen guardados.',
   crashAction: 'Volver a abrir',
+  discardTitle: '¿Descartar lo que escribiste?',
+  discardMessage: 'Se perderá lo que no has guardado ni enviado.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
   stepOf: 'Paso {{step}} de {{stepCount}}',
   verbatim: '{{text}}',
 

@@ -209,9 +209,6 @@ export const credit = {
       rejected: 'Rechazo enviado.',
       reviewing: 'La solicitud quedó en estudio.',
     },
-    discardTitle: '¿Sales sin enviar?',
-    discardMessage: 'Se perderá la respuesta que empezaste.',
-    discard: 'Salir sin enviar',
   },
   deliveries: {
     title: 'Solicitudes sin entregar',

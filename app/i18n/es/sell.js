@@ -100,10 +100,6 @@ export const sell = {
     endOffersMessage:
       'Quienes ofertaron lo hicieron con otra marca, línea, año, kilometraje o historial. Rechazaremos sus ofertas, también las de concesionarios, y podrán ofertar de nuevo.',
     endOffers: 'Guardar y rechazar ofertas',
-    discardTitle: '¿Descartar lo que escribiste?',
-    discardMessage: 'Se perderán los datos y las fotos que no has guardado.',
-    discard: 'Descartar',
-    keepEditing: 'Seguir editando',
   },
   plate: {
     title: 'Empecemos por la placa',

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { MemberGate } from '../../components/account/MemberGate';
 import { Button, Column, PageIntro } from '../../components/base';
 import { CityField } from '../../components/catalog/CatalogFields';
-import { CheckboxField, ChoiceField, TextField } from '../../components/forms';
+import { CheckboxField, ChoiceField, DiscardChangesGuard, TextField } from '../../components/forms';
 import { Screen } from '../../components/navigation';
 import { useSession } from '../../context/SessionContext';
 import { useSignInFlow } from '../../context/SignInContext';
@@ -100,6 +100,7 @@ function ProfileForm({ user, navigation }) {
           />
         </Column>
       )}
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !form.isSubmitting} />
     </Screen>
   );
 }

@@ -233,7 +233,13 @@ describe('editing', () => {
   });
 
   test('leaving with unsaved changes asks first', async () => {
-    const { navigate } = await renderSavedListing('details');
+    server.onGet(LISTING_URL).reply(200, createOwnListing());
+    const { navigate } = await renderScreen(VehicleFormScreen, {
+      user: createUser(),
+      params: { listingId: 'listing-1', step: 'details' },
+      adapters: { photos: createFakePhotos() },
+      isPushed: true,
+    });
     await typeInto('Kilometraje', '67000');
 
     fireEvent.press(screen.getByLabelText('Atrás'));
