@@ -8,7 +8,6 @@ async function enterNewestCode(page, contact) {
   await codeInput.waitFor();
   const [message] = await fetchMessages(contact);
   await codeInput.fill(message.body.match(/\d{6}/)[0]);
-  await getButton(page, 'Confirmar código').click();
 }
 
 function createPhone() {

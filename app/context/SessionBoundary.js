@@ -1,4 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import once from 'lodash/once';
 import { useEffect, useState } from 'react';
 
 import { setCredentials } from '../services/apiClient';
@@ -20,13 +21,14 @@ export function SessionBoundary({ children }) {
       const storage = createPrivateStorage();
       const queryClient = createQueryClient();
 
-      async function endSession() {
+      // Deleting the account ends the session twice: by its response and by the socket's 401.
+      const endSession = once(async () => {
         setCredentials(null);
         setScope(null);
         await erasePrivateData(device, storage);
         queryClient.clear();
         await openScope();
-      }
+      });
 
       const restoredSession = await restoreSession(device, storage);
       setCredentials(restoredSession && { token: restoredSession.token, onRevoked: endSession });

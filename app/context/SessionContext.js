@@ -48,6 +48,7 @@ export function SessionProvider({ restoredSession, storage, endSession, children
     async function startSession(newSession) {
       await tokenStore.setToken(newSession.token);
       setCredentials({ token: newSession.token, onRevoked: endSession });
+      // A resumed action needs the member's view of the screen, such as `is_owner`.
       await queryClient.invalidateQueries();
       queryClient.setQueryData(PROFILE_QUERY_KEY, newSession.user);
       setToken(newSession.token);

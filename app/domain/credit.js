@@ -18,8 +18,8 @@ export const CONSENT_VERSION = '2027-01';
 export const EMPLOYMENT_TYPES = ['employee', 'selfEmployed', 'pensioner', 'other'];
 export const ANSWER_STATUSES = ['approved', 'needsInfo', 'rejected', 'reviewing'];
 export const QUEUE_FILTERS = ['sent', 'reviewing', 'needsInfo', 'approved', 'chosen', 'rejected'];
+export const MAX_MESSAGE_LENGTH = 1000;
 
-const MAX_MESSAGE_LENGTH = 1000;
 const DISPLAY_ORDER = [
   'chosen',
   'approved',
@@ -63,8 +63,6 @@ export const applicationSchema = financesSchema
     path: ['down_payment'],
     message: createMessage('errors.down_payment_too_high'),
   });
-
-export const replySchema = z.object({ text: createTextSchema(MAX_MESSAGE_LENGTH) });
 
 export const answerSchema = z.discriminatedUnion(
   'status',

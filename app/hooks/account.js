@@ -22,7 +22,11 @@ function useProfileMutation(sendRequest) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: sendRequest,
-    onSuccess: (user) => queryClient.setQueryData(PROFILE_QUERY_KEY, user),
+    async onSuccess(user) {
+      // A slower GET /me that started earlier would restore the previous profile.
+      await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
+      queryClient.setQueryData(PROFILE_QUERY_KEY, user);
+    },
   });
 }
 

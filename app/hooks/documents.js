@@ -13,6 +13,8 @@ import { useStoredValue } from './storedValue';
 
 const SERVER_SETS_KEY = ['documents'];
 const BACKUP_MUTATION_KEY = ['document-backup'];
+// Uploads and deletions run in order, or a slow upload would restore a deleted set.
+const BACKUP_SCOPE = { id: 'document-backup' };
 
 function omitSet(documentSets, id) {
   return (documentSets ?? []).filter((documentSet) => documentSet.id !== id);
@@ -59,6 +61,7 @@ export function useBackUpDocumentSet() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: BACKUP_MUTATION_KEY,
+    scope: BACKUP_SCOPE,
     async mutationFn(documentSet) {
       const fileParts = {};
       for (const kind of DOCUMENT_KINDS) {
@@ -119,8 +122,10 @@ export function useDeleteDocumentSet(id) {
     queryClient.setQueryData(SERVER_SETS_KEY, (sets) => sets && omitSet(sets, id));
   }
 
+  const backupDeletion = useMutation({ scope: BACKUP_SCOPE, mutationFn: deleteBackup });
+
   return async function deleteSet() {
-    await deleteBackup();
+    await backupDeletion.mutateAsync();
     await deviceSets.saveValue(omitSet(deviceSets.value, id));
     await correctionDraft.saveValue(null);
     await documentFiles.deleteDirectory(id);

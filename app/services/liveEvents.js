@@ -6,11 +6,12 @@ export function patchCachedRow(queryClient, { resource, id, changes }) {
   const patchPage = (page) => ({ ...page, results: page.results.map(patchRow) });
 
   for (const query of queryClient.getQueryCache().findAll({ queryKey: [resource] })) {
-    const { data, dataUpdatedAt } = query.state;
+    const { data } = query.state;
     const patchedData = data?.pages
       ? { ...data, pages: data.pages.map(patchPage) }
       : patchRow(data);
-    queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
+    // `setQueryData` would also reset the query's age, error and invalidation.
+    query.setState({ data: patchedData });
   }
 }
 

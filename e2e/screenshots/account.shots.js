@@ -20,7 +20,6 @@ test('sign-in and profile completion', async ({ page, capture }) => {
 
   const [message] = await fetchMessages(email);
   await getInput(page, 'Código de 6 dígitos').fill(message.body.match(/\d{6}/)[0]);
-  await getButton(page, 'Confirmar código').click();
   await getButton(page, 'Guardar').click();
   await capture('account-profile-errors');
 

@@ -31,6 +31,15 @@ test('a bid leaves the other cards identical', () => {
   expect(getCards(queryClient)[1]).toBe(otherCard);
 });
 
+test('a bid leaves an invalidated list invalidated', () => {
+  const queryClient = createClientWithCards([{ id: 'a', top_bid_amount: 0 }]);
+  queryClient.invalidateQueries();
+
+  applyLiveEvent(queryClient, BID_EVENT);
+
+  expect(queryClient.getQueryState(EXPLORE_KEY).isInvalidated).toBe(true);
+});
+
 test('an event with no changes invalidates its resource', () => {
   const queryClient = createClientWithCards([]);
 

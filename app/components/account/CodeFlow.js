@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../context/ToastContext';
@@ -79,6 +80,13 @@ function CodeStep({ contact, onVerify, onBack }) {
   const form = useValidatedForm({ schema: codeSchema, defaultValues: { code: '' } });
   const submitCode = form.submitWith(({ code }) => onVerify({ contact, code }));
 
+  // A complete code, typed or autofilled, is sent without a press.
+  const typedCode = codeSchema.safeParse(useWatch({ control: form.control })).data?.code;
+  const submitTypedCode = useEffectEvent(submitCode);
+  useEffect(() => {
+    if (typedCode) submitTypedCode();
+  }, [typedCode]);
+
   function resendCode() {
     requestCode.mutate(contact, {
       onSuccess: () => toast.showSuccess(t('account.codeResent')),
@@ -99,7 +107,6 @@ function CodeStep({ contact, onVerify, onBack }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={submitCode}
       />
       <Button label={t('account.confirmCode')} isLoading={form.isSubmitting} onPress={submitCode} />
       <Row justify="space-between" wrap>

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
+import { buildEmailUrl, buildPhoneUrl } from '../../domain/contactLinks';
 import { getApprovedLoan, getDisplayStatus, isDecision } from '../../domain/credit';
 import { formatPhone } from '../../domain/identity';
 import { formatPesos } from '../../domain/money';
@@ -74,7 +75,7 @@ function ApplicantCard({ application }) {
             variant="filled"
             icon={Phone}
             label={t('credit.call')}
-            onPress={() => openLink(`tel:${phone}`)}
+            onPress={() => openLink(buildPhoneUrl(phone))}
           />
         )}
         {Boolean(email) && (
@@ -82,7 +83,7 @@ function ApplicantCard({ application }) {
             variant="filled"
             icon={Mail}
             label={t('credit.write')}
-            onPress={() => openLink(`mailto:${email}`)}
+            onPress={() => openLink(buildEmailUrl(email))}
           />
         )}
       </Row>

@@ -7,14 +7,16 @@ import { resolveServerUrl } from '../../services/apiClient';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 
-/** A vehicle photo over a placeholder. `url` is absolute, or a path on the server. */
-export function Photo({ url, label = '', contentFit = 'cover', style }) {
+/** A vehicle photo, with `placeholderUrl` shown while it loads. A URL may be a server path. */
+export function Photo({ url, placeholderUrl, label = '', contentFit = 'cover', style }) {
   return (
     <Column align="center" justify="center" style={[styles.frame, style]}>
       {contentFit === 'cover' && <Icon icon={Car} size={28} color="inputBorder" />}
       {Boolean(url) && (
         <Image
           source={resolveServerUrl(url)}
+          placeholder={placeholderUrl && resolveServerUrl(placeholderUrl)}
+          placeholderContentFit={contentFit}
           recyclingKey={url}
           accessibilityLabel={label}
           contentFit={contentFit}

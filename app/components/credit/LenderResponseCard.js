@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
+import { buildEmailUrl, buildPhoneUrl } from '../../domain/contactLinks';
 import { getApprovedLoan, getDisplayStatus } from '../../domain/credit';
 import { formatPhone } from '../../domain/identity';
 import { useOpenLink } from '../../hooks/links';
@@ -82,7 +83,7 @@ function ContactButton({ response: { advisor_phone: phone, advisor_email: email 
       flex={1}
       icon={phone ? Phone : Mail}
       label={t(phone ? 'credit.call' : 'credit.write')}
-      onPress={() => openLink(phone ? `tel:${phone}` : `mailto:${email}`)}
+      onPress={() => openLink(phone ? buildPhoneUrl(phone) : buildEmailUrl(email))}
     />
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useRequireMember } from '../../context/SignInContext';
 import { colors, radii, spacing } from '../../design-system/tokens';
 import { STEPS } from '../../domain/documents/schemas';
+import { getPlateVehicleType } from '../../domain/plate';
 import { useDocumentDraft } from '../../hooks/documents';
 import { Button, Caption, Card, Column, Heading, PlateBadge, Row, Text } from '../base';
 import { ConfirmSheet } from '../feedback';
@@ -19,7 +20,7 @@ export function NewSetCard({ isCompact }) {
   const draft = useDocumentDraft();
   const openForm = () => requireMember(() => navigation.navigate('DocumentForm'));
 
-  if (draft.value && draft.value.step !== STEPS[0]) {
+  if (draft.value && getPlateVehicleType(draft.value.values.plate)) {
     return (
       <DraftCard draft={draft.value} onResume={openForm} onDiscard={() => draft.saveValue(null)} />
     );

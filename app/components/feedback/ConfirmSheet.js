@@ -23,6 +23,7 @@ export function ConfirmSheet({
 
   async function confirmAction() {
     setIsPending(true);
+    setError(null);
     try {
       await onConfirm();
       onClose();

@@ -8,6 +8,7 @@ export { Field } from './Field';
 export { Input } from './Input';
 export { MoneyField, NumberField } from './NumberField';
 export { NumberInput } from './NumberInput';
+export { OptionCardsField } from './OptionCardsField';
 export { Picker, PickerField } from './Picker';
 export { PickerSheet } from './PickerSheet';
 export { PlateField } from './PlateField';

@@ -9,8 +9,7 @@ import { useValidatedForm } from '../../hooks/forms';
 import { useSubmitPartnerApplication } from '../../hooks/partners';
 import { Button, Notice, PageIntro } from '../base';
 import { CityField } from '../catalog/CatalogFields';
-import { TextField } from '../forms';
-import { OptionCardsField } from '../moderation/OptionCardsField';
+import { OptionCardsField, TextField } from '../forms';
 import { Screen } from '../navigation';
 
 const KIND_ICONS = { dealer: Store, lender: Landmark };

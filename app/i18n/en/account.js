@@ -1,17 +1,13 @@
 export const account = {
   welcomeTitle: 'Buy and sell your vehicle with less risk',
   welcomeMessage: 'Cars and motorcycles across Colombia, from price to transfer.',
+  welcomeBidder: 'Bidder #3',
+  welcomeRating: 'Fair price',
   benefits: {
-    price: {
-      title: 'A price with reasons',
-      message: 'The guide says if it is fair or suspicious.',
-    },
-    anonymity: {
-      title: 'Anonymous bids',
-      message: 'Nobody sees your details until there is a deal.',
-    },
-    credit: { title: 'One credit application', message: 'Each lender answers through an advisor.' },
-    papers: { title: 'Papers ready to sign', message: 'You make them even with no signal.' },
+    price: 'Prices with reasons',
+    anonymity: 'Anonymous bids',
+    credit: 'One credit application',
+    papers: 'Papers ready to sign',
   },
   browseAsGuest: 'Browse without an account',
 
@@ -69,7 +65,11 @@ export const account = {
   confirmSignOut: 'Yes, sign out',
   signOutTitle: 'Sign out?',
   signOutMessage:
-    'We will erase your drafts and documents from this phone. Documents with no copy in your account will be lost.',
+    'We will erase your data and drafts from this phone. Your account stays as it is.',
+  signOutLosesDocuments_one:
+    'You will lose the documents of one transfer that have no copy in your account. You can save a copy in Documents.',
+  signOutLosesDocuments_other:
+    'You will lose the documents of {{count}} transfers that have no copy in your account. You can save a copy in Documents.',
 
   contactsTitle: 'How you sign in',
   contactsMessage: 'Link both, and you can sign in even if you lose one.',

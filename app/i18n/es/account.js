@@ -1,17 +1,13 @@
 export const account = {
   welcomeTitle: 'Compra y vende tu vehículo con menos riesgo',
   welcomeMessage: 'Carros y motos en toda Colombia, del precio al traspaso.',
+  welcomeBidder: 'Oferente #3',
+  welcomeRating: 'Precio justo',
   benefits: {
-    price: {
-      title: 'Un precio con fundamento',
-      message: 'La guía te dice si es justo o sospechoso.',
-    },
-    anonymity: { title: 'Ofertas anónimas', message: 'Nadie ve tus datos hasta que hay trato.' },
-    credit: {
-      title: 'Una solicitud de crédito',
-      message: 'Cada entidad te responde con un asesor.',
-    },
-    papers: { title: 'Papeles listos para firmar', message: 'Los generas aunque no tengas señal.' },
+    price: 'Precios con fundamento',
+    anonymity: 'Ofertas anónimas',
+    credit: 'Crédito con una solicitud',
+    papers: 'Papeles listos para firmar',
   },
   browseAsGuest: 'Explorar sin cuenta',
 
@@ -68,8 +64,11 @@ export const account = {
   signOut: 'Cerrar sesión',
   confirmSignOut: 'Sí, cerrar sesión',
   signOutTitle: '¿Cerrar sesión?',
-  signOutMessage:
-    'Borraremos de este teléfono tus borradores y documentos. Los documentos sin copia en tu cuenta se perderán.',
+  signOutMessage: 'Borraremos tus datos y borradores de este teléfono. Tu cuenta no cambia.',
+  signOutLosesDocuments_one:
+    'Perderás los documentos de un traspaso que no tienen copia en tu cuenta. Puedes guardarla en Documentos.',
+  signOutLosesDocuments_other:
+    'Perderás los documentos de {{count}} traspasos que no tienen copia en tu cuenta. Puedes guardarla en Documentos.',
 
   contactsTitle: 'Con qué entras a Trato',
   contactsMessage: 'Vincula los dos y podrás entrar aunque pierdas uno.',

@@ -17,16 +17,14 @@ import { useTranslation } from 'react-i18next';
 import { LanguageRow } from '../../components/account/LanguageRow';
 import { NotificationBell } from '../../components/account/NotificationBell';
 import { ProfileCard } from '../../components/account/ProfileCard';
+import { SignOutSheet } from '../../components/account/SignOutSheet';
 import { ListGroup, ListRow, Notice } from '../../components/base';
-import { ConfirmSheet } from '../../components/feedback';
 import { Screen, TabHeader } from '../../components/navigation';
 import { useSession } from '../../context/SessionContext';
-import { useSignOut } from '../../hooks/account';
 
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useSession();
-  const signOut = useSignOut();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const isMember = Boolean(user?.is_profile_complete);
 
@@ -82,15 +80,7 @@ export function AccountScreen({ navigation }) {
           {renderRouteRow('DeleteAccount', Trash, 'error')}
         </ListGroup>
       )}
-      {isConfirmingSignOut && (
-        <ConfirmSheet
-          title={t('account.signOutTitle')}
-          message={t('account.signOutMessage')}
-          confirmLabel={t('account.confirmSignOut')}
-          onConfirm={signOut}
-          onClose={() => setIsConfirmingSignOut(false)}
-        />
-      )}
+      {isConfirmingSignOut && <SignOutSheet onClose={() => setIsConfirmingSignOut(false)} />}
     </Screen>
   );
 }

@@ -3,11 +3,12 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Column, Heading, ListRow, Mark, Text } from '../../components/base';
-import { Screen } from '../../components/navigation';
+import { WelcomeHero } from '../../components/account/WelcomeHero';
+import { Button, Column, Heading, IconWell, Logo, Row, Text } from '../../components/base';
+import { Screen, TabHeader } from '../../components/navigation';
 import { useRequireMember } from '../../context/SignInContext';
-import { spacing } from '../../design-system/tokens';
 import { useStoredValue } from '../../hooks/storedValue';
 
 export const WELCOME_SEEN_KEY = 'welcome-seen';
@@ -25,31 +26,31 @@ export function WelcomeScreen({ navigation }) {
   }
 
   const footer = (
-    <>
+    <Column>
       <Button label={t('account.signIn')} onPress={() => requireMember(openTabs)} />
-      <Button label={t('account.browseAsGuest')} variant="secondary" onPress={openTabs} />
-    </>
+      <Button label={t('account.browseAsGuest')} variant="link" onPress={openTabs} />
+    </Column>
   );
 
   return (
-    <Screen header={null} footer={footer}>
-      <Column gap="lg" justify="center" style={{ flexGrow: 1, paddingTop: spacing.xl }}>
-        <Mark size={64} />
-        <Column gap="sm">
-          <Heading variant="display">{t('account.welcomeTitle')}</Heading>
-          <Text color="secondaryText">{t('account.welcomeMessage')}</Text>
-        </Column>
-        <Column>
-          {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
-            <ListRow
-              key={benefit}
-              icon={icon}
-              title={t(`account.benefits.${benefit}.title`)}
-              subtitle={t(`account.benefits.${benefit}.message`)}
-            />
-          ))}
-        </Column>
+    <Screen header={<TabHeader leading={<Logo />} />} footer={footer}>
+      <WelcomeHero />
+      <Column gap="xs">
+        <Heading>{t('account.welcomeTitle')}</Heading>
+        <Text color="secondaryText">{t('account.welcomeMessage')}</Text>
       </Column>
+      <Row wrap>
+        {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
+          <Row key={benefit} gap="sm" style={styles.benefit}>
+            <IconWell icon={icon} size={36} />
+            <Text variant="label" flex={1}>
+              {t(`account.benefits.${benefit}`)}
+            </Text>
+          </Row>
+        ))}
+      </Row>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ benefit: { flexGrow: 1, flexBasis: '45%' } });

@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SignInPrompt } from '../../components/account/SignInPrompt';
-import { Chip, Row } from '../../components/base';
+import { Column } from '../../components/base';
 import { ApplicationList } from '../../components/credit/ApplicationList';
 import { Simulator } from '../../components/credit/Simulator';
 import { Screen, TabHeader } from '../../components/navigation';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { useSession } from '../../context/SessionContext';
 import { spacing } from '../../design-system/tokens';
 import { loanSchema } from '../../domain/credit';
 import { buildVehicleLoan, REFERENCE_LOAN } from '../../domain/loan';
 import { useValidatedForm } from '../../hooks/forms';
-
-const SECTIONS = ['simulator', 'applications'];
 
 export function CreditScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -37,16 +36,16 @@ export function CreditScreen({ navigation, route }) {
   const header = (
     <>
       <TabHeader title={t('common.tabs.Credit')} />
-      <Row role="radiogroup" aria-label={t('common.tabs.Credit')} gap="sm" style={styles.sections}>
-        {SECTIONS.map((name) => (
-          <Chip
-            key={name}
-            label={t(`credit.sections.${name}`)}
-            isSelected={name === section}
-            onPress={() => navigation.setParams({ section: name })}
-          />
-        ))}
-      </Row>
+      <Column style={styles.sections}>
+        <SectionChips
+          labels={{
+            simulator: t('credit.sections.simulator'),
+            applications: t('credit.sections.applications'),
+          }}
+          section={section}
+          onSelect={(name) => navigation.setParams({ section: name })}
+        />
+      </Column>
     </>
   );
 
@@ -69,5 +68,5 @@ export function CreditScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  sections: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
 });

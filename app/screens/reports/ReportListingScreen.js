@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, PageIntro } from '../../components/base';
-import { TextField } from '../../components/forms';
-import { OptionCardsField } from '../../components/moderation/OptionCardsField';
+import { OptionCardsField, TextField } from '../../components/forms';
 import { Screen } from '../../components/navigation';
 import { REPORT_CATEGORY_ICONS } from '../../components/reports/categoryIcons';
 import { ReportReceipt } from '../../components/reports/ReportReceipt';

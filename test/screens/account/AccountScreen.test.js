@@ -4,8 +4,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccountScreen } from '../../../app/screens/account/AccountScreen';
 import { DeleteAccountScreen } from '../../../app/screens/account/DeleteAccountScreen';
 import { apiClient } from '../../../app/services/apiClient';
+import { createPrivateStorage } from '../../../app/services/privateStorage';
+import { DOCUMENT_SET } from '../../fixtures/documents';
 import { renderScreen } from '../../support/renderScreen';
-import { createErrorBody, createUser, server } from '../../support/server';
+import { createErrorBody, createPage, createUser, server } from '../../support/server';
 
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -39,6 +41,28 @@ test('signing out revokes the token on the server', async () => {
     url: '/auth/sign-out',
     headers: { Authorization: 'Bearer token-1' },
   });
+});
+
+async function openSignOutSheet({ serverSets }) {
+  await createPrivateStorage().setItem('document-sets', [
+    DOCUMENT_SET,
+    { ...DOCUMENT_SET, id: 'set-2' },
+  ]);
+  server.onGet('/documents').reply(200, createPage(serverSets));
+  await renderScreen(AccountScreen, { user: createUser() });
+  pressButton('Cerrar sesión');
+}
+
+test('signing out warns about the document sets that have no backup', async () => {
+  await openSignOutSheet({ serverSets: [] });
+
+  expect(await screen.findByText(/Perderás los documentos de 2 traspasos/)).toBeOnTheScreen();
+});
+
+test('the sign-out warning leaves out a set that has a backup', async () => {
+  await openSignOutSheet({ serverSets: [DOCUMENT_SET] });
+
+  expect(await screen.findByText(/Perderás los documentos de un traspaso/)).toBeOnTheScreen();
 });
 
 test('a 401 clears the token', async () => {
@@ -83,6 +107,19 @@ test('deleting the account ends the session', async () => {
 
   await screen.findByText('Eliminamos tu cuenta.');
   await waitFor(async () => expect(await device.tokenStore.getToken()).toBeNull());
+});
+
+test('a 401 that precedes the response to a deletion ends the session once', async () => {
+  const documentFiles = { erasePrivateData: jest.fn() };
+  server.onGet('/probe').reply(401, createErrorBody('authentication_failed'));
+  server.onDelete('/me').reply(() => apiClient.get('/probe').catch(() => [204]));
+  await renderScreen(DeleteAccountScreen, { user: createUser(), adapters: { documentFiles } });
+
+  pressButton('Eliminar mi cuenta');
+  pressButton('Sí, eliminar para siempre');
+
+  await screen.findByText('Eliminamos tu cuenta.');
+  expect(documentFiles.erasePrivateData).toHaveBeenCalledTimes(1);
 });
 
 test('the last operator is told why deletion is refused', async () => {

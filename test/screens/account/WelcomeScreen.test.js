@@ -17,10 +17,9 @@ async function submitPhoneAndCode() {
   fireEvent.changeText(screen.getByLabelText('Número de celular'), '300 123 4567');
   fireEvent.press(screen.getByRole('button', { name: 'Enviar código' }));
   fireEvent.changeText(await screen.findByLabelText('Código de 6 dígitos'), '123 456');
-  fireEvent.press(screen.getByRole('button', { name: 'Confirmar código' }));
 }
 
-test('a correct code stores the token', async () => {
+test('a correct code stores the token without a press', async () => {
   server.onPost('/auth/verify').reply(200, { token: 'new-token', user: createUser() });
   const { device } = await openSignInSheet();
 

@@ -139,6 +139,15 @@ describe('history', () => {
     expect(await screen.findByText('Nissan Kicks 2021')).toBeOnTheScreen();
   });
 
+  test('offers a draft that was left at the plate step', async () => {
+    const values = createValuesFromDetails(DETAILS);
+    await storage.setItem('document-draft:new', { step: 'plate', values });
+
+    await renderDocuments(DocumentsScreen);
+
+    expect(await screen.findByRole('button', { name: 'Descartar' })).toBeOnTheScreen();
+  });
+
   test("includes the account's second page", async () => {
     server.onGet('/documents').reply(200, createPage([], '/documents?cursor=2'));
     server.onGet('/documents?cursor=2').reply(200, createPage([DOCUMENT_SET]));
@@ -204,6 +213,23 @@ describe('set', () => {
 
     expect(await screen.findByText(/^Sin conexión/)).toBeOnTheScreen();
     expect(await storage.getItem('document-sets')).toHaveLength(1);
+  });
+
+  test('a deletion waits for the upload in progress', async () => {
+    const upload = Promise.withResolvers();
+    server.onPost('/documents').reply(() => upload.promise);
+    server.onDelete().reply(204);
+    await renderDeviceSet(DocumentSetScreen);
+    fireEvent.press(await screen.findByText('Guardar copia en mi cuenta'));
+    await pressButton('Eliminar documentos');
+    await pressButton('Sí, eliminar');
+    await waitFor(() => expect(server.history.post).toHaveLength(1));
+    const earlyDeletionCount = server.history.delete.length;
+
+    upload.resolve([201, DOCUMENT_SET]);
+
+    await screen.findByText('Eliminamos los documentos.');
+    expect([earlyDeletionCount, server.history.delete.length]).toEqual([0, 1]);
   });
 
   test("the preview shows the document's HTML", async () => {

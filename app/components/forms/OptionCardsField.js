@@ -1,5 +1,5 @@
 import { Caption, Card, Column, IconWell, Row, Text } from '../base';
-import { Field } from '../forms';
+import { Field } from './Field';
 
 /** One of a few `options`, each `{ value, icon, title, message }`, as cards. */
 export function OptionCardsField({ control, name, label, options }) {
