@@ -2,8 +2,9 @@ import json
 from collections.abc import Sequence
 from typing import Any
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.core.exceptions import ValidationError
-from django.db.models import F, Field, Func, Value
+from django.db.models import BooleanField, F, Field, Func, Value
 from django.db.models.lookups import GreaterThan, LessThan
 from django.utils.http import urlsafe_base64_decode, urlsafe_base64_encode
 from rest_framework.pagination import BasePagination
@@ -18,6 +19,14 @@ from trato.core.errors import InvalidFieldError
 class Row(Func):
     function = "ROW"
     output_field = Field()
+
+
+class EqualsAny(Func):
+    """PostgreSQL applies `= ANY(array)` before any join, and `IN (subquery)` after them."""
+
+    template = "%(expressions)s)"
+    arg_joiner = " = ANY("
+    output_field = BooleanField()
 
 
 class KeysetPagination(BasePagination):
@@ -73,7 +82,8 @@ class DeferredJoinPagination(KeysetPagination):
     """For a list that no index orders: sorts bare ids, and joins only the page's rows."""
 
     def limit_queryset(self, queryset: Any, row_count: int) -> Any:
-        return queryset.filter(id__in=queryset.values("id")[:row_count])
+        page_ids = ArraySubquery(queryset.values("id")[:row_count])
+        return queryset.filter(EqualsAny(F("id"), page_ids))
 
 
 class SinglePagePagination(KeysetPagination):
