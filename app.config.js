@@ -3,6 +3,11 @@ const { androidFirebaseFile, iosFirebaseFile, hasFirebase } = require('./firebas
 const APPLICATION_ID = 'co.trato.app';
 const BRAND_COLOR = '#E01A66';
 const CAMERA_PERMISSION = 'Trato usa la cámara para tomar las fotos de tu vehículo.';
+const FIREBASE_PLUGINS = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  './plugins/withDynamicFrameworks',
+];
 
 if (!process.env.SERVER_URL) {
   throw new Error('SERVER_URL must be set to the API address, such as https://api.example.com.');
@@ -37,9 +42,15 @@ module.exports = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_WIFI_STATE',
+      // Alerts are local and immediate, so none is pushed or rescheduled.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
+    // Listed first because config mods run in reverse order.
+    './plugins/withoutPushEntitlement',
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: '#F9F9F9' },
@@ -65,7 +76,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     // These plugins fail without a Firebase configuration file.
-    ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
   ],
   extra: { serverUrl: process.env.SERVER_URL.replace(/\/$/, ''), hasFirebase },
 };

@@ -41,7 +41,7 @@ module.exports = defineConfig([
     rules: restrictImports(DEVELOPMENT_IMPORTS, SERVICE_IMPORTS),
   },
   {
-    files: ['*.config.js', 'dev/**', 'e2e/**', 'test/**'],
+    files: ['*.config.js', 'plugins/**', 'dev/**', 'e2e/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },

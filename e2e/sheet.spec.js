@@ -29,3 +29,14 @@ test('an inactive tab is not displayed', async ({ page }) => {
 
   await expect(signInLabel).toBeHidden();
 });
+
+test('a sheet that is closed at once can be opened again', async ({ page }) => {
+  await openApp(page, { path: '/account' });
+  await getButton(page, 'Iniciar sesión').click();
+  await getButton(page, 'Cerrar').dispatchEvent('click');
+
+  await getButton(page, 'Iniciar sesión').dispatchEvent('click');
+  await getButton(page, 'Cerrar').last().click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -4,7 +4,7 @@ import { WebView } from 'react-native-webview';
 export function HtmlPreview({ html, title }) {
   return (
     <WebView
-      aria-label={title}
+      accessibilityLabel={title}
       source={{ html }}
       originWhitelist={['about:*']}
       javaScriptEnabled={false}

@@ -9,28 +9,53 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
 }));
 
-function setPermissionStatus(status) {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
+const PERMISSIONS = {
+  unaskedOnIos: { status: 'undetermined', granted: false, canAskAgain: true },
+  unaskedOnAndroid13: { status: 'denied', granted: false, canAskAgain: true },
+  denied: { status: 'denied', granted: false, canAskAgain: false },
+  granted: { status: 'granted', granted: true, canAskAgain: true },
+};
+
+function setPermission(name) {
+  Notifications.getPermissionsAsync.mockResolvedValue(PERMISSIONS[name]);
+}
+
+function setLaunchingTap(data) {
+  const response = { notification: { request: { content: { data } } } };
+  Notifications.getLastNotificationResponse.mockReturnValue(response);
+  Notifications.clearLastNotificationResponse.mockImplementation(() =>
+    Notifications.getLastNotificationResponse.mockReturnValue(null),
+  );
 }
 
 beforeEach(() => jest.clearAllMocks());
 
 test.each([
-  ['undetermined', 1],
+  ['unaskedOnIos', 1],
+  ['unaskedOnAndroid13', 1],
   ['denied', 0],
   ['granted', 0],
-])('register with permission %s prompts %i times', async (status, expectedCount) => {
-  setPermissionStatus(status);
+])('register with permission %s prompts %i times', async (name, expectedCount) => {
+  setPermission(name);
 
   await notifications.register();
 
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
+test('the status is undetermined before the first prompt on Android 13', async () => {
+  setPermission('unaskedOnAndroid13');
+
+  expect(await notifications.getPermissionStatus()).toBe('undetermined');
+});
+
 test('send shows a local alert', async () => {
-  setPermissionStatus('granted');
+  setPermission('granted');
 
   await notifications.send('user-1', 'Nueva oferta', 'Respóndela.');
 
@@ -39,9 +64,30 @@ test('send shows a local alert', async () => {
 });
 
 test('send shows nothing once permission is refused', async () => {
-  setPermissionStatus('denied');
+  setPermission('denied');
 
   await notifications.send('user-1', 'Nueva oferta', 'Respóndela.');
 
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('send creates the channel when register never ran', async () => {
+  setPermission('granted');
+
+  await notifications.send('user-1', 'Nueva oferta', 'Respóndela.');
+
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith('alerts', {
+    name: 'Trato',
+    importance: 6,
+  });
+});
+
+test('the tap that launched the app is reported once', () => {
+  setLaunchingTap({ userId: 'user-1' });
+  const listener = jest.fn();
+
+  notifications.watchTaps(listener);
+  notifications.watchTaps(listener);
+
+  expect(listener.mock.calls).toEqual([[{ userId: 'user-1' }]]);
 });

@@ -34,7 +34,7 @@ export function SliderField({ control, name, label, stops, inputWidth, ...inputP
               />
             </Row>
             <Slider
-              aria-label={t('credit.simulator.adjust', { label })}
+              accessibilityLabel={t('credit.simulator.adjust', { label })}
               aria-valuenow={position}
               aria-valuetext={String(stops[position - 1])}
               minimumValue={1}

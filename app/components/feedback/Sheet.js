@@ -1,12 +1,13 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useRef } from 'react';
+import { createContext, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../../design-system/tokens';
 import { Heading, IconButton, Row } from '../base';
+import { SheetScrollView } from './SheetScrollView';
 
 export const IsInSheetContext = createContext(false);
 
@@ -16,25 +17,37 @@ const TALL_SNAP_POINTS = ['92%'];
  * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={...} />}`.
  * It fits and scrolls its content. With `isTall` it has a fixed height and the content scrolls
  * itself, with a BottomSheetFlatList or BottomSheetScrollView.
+ *
+ * Keep a text input's state in a child of the sheet. The portal delivers props one render late,
+ * and a phone then resets the input to its previous text on each keystroke.
  */
 export function Sheet({ title, onClose, isTall = false, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
-  const isMountedRef = useRef(true);
+  const isMountedRef = useRef(false);
+  const handleBack = useEffectEvent(onClose);
 
-  useEffect(() => {
+  // The layout cleanup precedes the portal's own, which neither closes a sheet that has not begun
+  // to open nor completes when the keyboard hides meanwhile. `dismiss` does both.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current.dismiss();
-      return true;
-    });
+    modal.present();
     return () => {
       isMountedRef.current = false;
-      backSubscription.remove();
+      modal.dismiss();
       Keyboard.dismiss();
     };
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
   }, []);
 
   const content = (
@@ -42,6 +55,7 @@ export function Sheet({ title, onClose, isTall = false, children }) {
       role="dialog"
       aria-modal
       aria-label={title}
+      onAccessibilityEscape={onClose}
       style={[
         styles.content,
         isTall ? styles.tall : { paddingBottom: insets.bottom + spacing.gutter },
@@ -68,18 +82,24 @@ export function Sheet({ title, onClose, isTall = false, children }) {
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top + spacing.sm}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       // The modal also reports the dismissal that follows an unmount.
       onDismiss={() => isMountedRef.current && onClose()}
     >
-      {isTall ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
+      {isTall ? content : <SheetScrollView>{content}</SheetScrollView>}
     </BottomSheetModal>
+  );
+}
+
+/** VoiceOver ignores only the siblings of a modal view, and the screens are siblings of this one. */
+function Container({ children }) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -105,6 +125,7 @@ function Handle() {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -1,9 +1,9 @@
 import { use, useRef } from 'react';
 import { useController } from 'react-hook-form';
 
+import { ScrollToViewContext } from '../../hooks/scrollToView';
 import { getFieldErrorText } from '../../i18n/errorText';
 import { Caption, Column, Text } from '../base';
-import { ScrollToViewContext } from '../navigation/ScreenScrollView';
 
 /**
  * Binds one form value to its label, hint and error, and scrolls into view when it is the

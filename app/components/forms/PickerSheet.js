@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../design-system/tokens';
 import { normalizeSearchText } from '../../domain/text';
@@ -14,17 +14,24 @@ import { SearchInput } from './SearchInput';
  * A searchable list of `{ id, name }` options: fixed `options`, or the data of `query`.
  * It filters them itself, unless `onSearch` hands the search to the server.
  */
-export function PickerSheet({
-  title,
+export function PickerSheet({ title, onClose, ...listProps }) {
+  return (
+    <Sheet title={title} onClose={onClose} isTall>
+      <OptionList {...listProps} />
+    </Sheet>
+  );
+}
+
+function OptionList({
   options,
   query = { data: options },
   selectedId,
   getSubtitle,
   onSearch,
   onSelect,
-  onClose,
 }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const [search, setSearch] = useState('');
   const allOptions = query.data ?? [];
 
@@ -34,7 +41,7 @@ export function PickerSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} isTall>
+    <>
       <SearchInput placeholder={t('common.search')} value={search} onChangeText={changeSearch} />
       <BottomSheetFlatList
         data={onSearch ? allOptions : filterOptions(allOptions, search)}
@@ -42,7 +49,7 @@ export function PickerSheet({
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}
         ItemSeparatorComponent={Divider}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
         renderItem={({ item: option }) => (
           <ListRow
             role="radio"
@@ -64,7 +71,7 @@ export function PickerSheet({
           </QueryView>
         }
       />
-    </Sheet>
+    </>
   );
 }
 
@@ -84,5 +91,3 @@ function OptionsSkeleton() {
     </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingBottom: spacing.xxxl } });

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../design-system/tokens';
 import { normalizePlate } from '../../domain/plate';
 import { Text } from '../base';
 import { BareInput } from './BareInput';
 import { Field } from './Field';
+
+// Android's predictive keyboards repeat letters when the text is rewritten during composition.
+const KEYBOARD_TYPE = Platform.select({ android: 'visible-password', ios: 'ascii-capable' });
 
 export function PlateField({ control, name, hint, ...inputProps }) {
   const { t } = useTranslation();
@@ -20,6 +23,7 @@ export function PlateField({ control, name, hint, ...inputProps }) {
               placeholder="ABC123"
               placeholderTextColor={colors.platePlaceholder}
               cursorColor={colors.plateText}
+              keyboardType={KEYBOARD_TYPE}
               autoCapitalize="characters"
               autoComplete="off"
               autoCorrect={false}

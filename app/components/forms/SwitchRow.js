@@ -9,7 +9,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }) 
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

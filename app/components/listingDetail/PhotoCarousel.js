@@ -6,9 +6,9 @@ import { Carousel } from 'react-native-reanimated-carousel';
 import { colors, radii, spacing } from '../../design-system/tokens';
 import { Text } from '../base';
 
-// Leaves vertical drags to the screen's scroll view.
+// Leaves vertical drags to the screen's scroll view, and two fingers to the pinch.
 function restrictToHorizontalPan(gesture) {
-  gesture.activeOffsetX([-10, 10]);
+  gesture.activeOffsetX([-10, 10]).maxPointers(1);
 }
 
 /** Swipes through `photos` with a counter. `renderPhoto` receives `{ photo, index, label }`. */

@@ -1,28 +1,18 @@
-import { createContext, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../design-system/tokens';
 import { useRefreshControl } from '../../hooks/refreshControl';
-
-/** Holds `scrollToView(view)`, with which a field reveals its error. */
-export const ScrollToViewContext = createContext(null);
+import { ScrollToViewContext, useScrollToView } from '../../hooks/scrollToView';
 
 // Keeps a focused input and its error clear of the sticky footer.
 const KEYBOARD_CLEARANCE = 120;
 
 export function ScreenScrollView({ gap, onRefresh, children }) {
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
+  const { scrollViewRef, contentRef, scrollToView } = useScrollToView();
   const refreshControl = useRefreshControl(onRefresh);
-
-  const scrollToView = useCallback((view) => {
-    view.measureLayout(contentRef.current, (_, top) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.xl) });
-    });
-  }, []);
 
   return (
     <KeyboardAwareScrollView

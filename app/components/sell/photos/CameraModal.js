@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +34,7 @@ export function CameraModal({ photoCount, onCapture, onClose }) {
 
   return (
     <Modal animationType="slide" aria-label={t('sell.photos.camera')} onRequestClose={onClose}>
+      <StatusBar style="light" />
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row justify="space-between" style={styles.header}>
           <IconButton icon={X} color="inverseText" label={t('common.close')} onPress={onClose} />
