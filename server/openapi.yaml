@@ -5419,7 +5419,6 @@ components:
           format: uuid
         title:
           type: string
-          readOnly: true
         status:
           enum:
           - draft
@@ -5466,7 +5465,6 @@ components:
         thumbnail_url:
           type: string
           nullable: true
-          readOnly: true
         asking_price:
           type: integer
         price_rating:
@@ -5484,7 +5482,6 @@ components:
             * `high` - High
           x-spec-enum-id: d949db0d2d7976d2
           nullable: true
-          readOnly: true
         top_bid_amount:
           type: integer
           description: 0 when there is no open bid.
@@ -5500,7 +5497,6 @@ components:
         guide_price:
           type: integer
           nullable: true
-          readOnly: true
           description: The balanced price.
         firm_offer:
           allOf:
@@ -5548,6 +5544,9 @@ components:
             * `chosen` - Chosen
             * `expired` - Expired
           x-spec-enum-id: 8e2f8adc94d25cb4
+        is_withdrawn:
+          type: boolean
+          description: True only with status expired.
         created_at:
           type: string
           format: date-time
@@ -5555,6 +5554,7 @@ components:
       - amount
       - created_at
       - id
+      - is_withdrawn
       - status
       - valid_until
     DealerOfferTermsRequest:
@@ -6373,6 +6373,9 @@ components:
             * `chosen` - Chosen
             * `expired` - Expired
           x-spec-enum-id: 8e2f8adc94d25cb4
+        is_withdrawn:
+          type: boolean
+          description: True only with status expired.
         created_at:
           type: string
           format: date-time
@@ -6392,6 +6395,7 @@ components:
       - created_at
       - id
       - introduction_id
+      - is_withdrawn
       - listing
       - status
       - valid_until
@@ -6830,7 +6834,6 @@ components:
           format: uuid
         title:
           type: string
-          readOnly: true
         status:
           enum:
           - draft
@@ -6877,7 +6880,6 @@ components:
         thumbnail_url:
           type: string
           nullable: true
-          readOnly: true
         asking_price:
           type: integer
         price_rating:
@@ -6895,7 +6897,6 @@ components:
             * `high` - High
           x-spec-enum-id: d949db0d2d7976d2
           nullable: true
-          readOnly: true
         top_bid_amount:
           type: integer
           description: 0 when there is no open bid.
@@ -9077,10 +9078,15 @@ components:
           - $ref: '#/components/schemas/BandPrices'
           nullable: true
           description: Null when there is no source or a price rounds to zero.
+        suspicious_below_price:
+          type: integer
+          nullable: true
+          description: A lower asking price is rated suspicious. Null with `prices`.
       required:
       - factors
       - prices
       - sources
+      - suspicious_below_price
     PriceSource:
       type: object
       properties:
@@ -9284,6 +9290,9 @@ components:
             * `chosen` - Chosen
             * `expired` - Expired
           x-spec-enum-id: 8e2f8adc94d25cb4
+        is_withdrawn:
+          type: boolean
+          description: True only with status expired.
         created_at:
           type: string
           format: date-time
@@ -9298,6 +9307,7 @@ components:
       - created_at
       - id
       - introduction_id
+      - is_withdrawn
       - partner_name
       - status
       - valid_until

@@ -11,7 +11,7 @@ export function hasFailedIntroduction(listing) {
 }
 
 export function isDeletable(listing) {
-  return isEditable(listing) || hasFailedIntroduction(listing);
+  return isEditable(listing) || hasFailedIntroduction(listing) || Boolean(listing.takedown_reason);
 }
 
 /** A reopened listing still names its last, failed introduction. */

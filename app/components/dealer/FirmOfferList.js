@@ -84,7 +84,7 @@ function FirmOfferCard({ offer, onRevise, onWithdraw }) {
       <Column>
         <Row justify="space-between" gap="xs" wrap>
           <Text variant="subheading">{formatPesos(offer.amount)}</Text>
-          <OfferStatus status={offer.status} validUntil={offer.valid_until} />
+          <OfferStatus offer={offer} />
         </Row>
         <Caption>
           {[offer.author_name, formatTimeAgo(offer.created_at)].filter(Boolean).join(' · ')}

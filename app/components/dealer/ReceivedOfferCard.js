@@ -17,7 +17,7 @@ export function ReceivedOfferCard({ offer, askingPrice, isBest = false, onChoose
         <Avatar name={offer.partner_name} tone={isExpired ? 'neutral' : 'brand'} isFirm />
         <Column flex={1} align="flex-start">
           <Text variant="bodyStrong">{offer.partner_name}</Text>
-          <OfferStatus status={offer.status} validUntil={offer.valid_until} />
+          <OfferStatus offer={offer} />
         </Column>
       </Row>
       <Row justify="space-between" gap="sm" wrap>

@@ -215,8 +215,14 @@ export const credit = {
     title: 'Undelivered requests',
     intro:
       'No advisor of these lenders has received the notice. Trato keeps trying until it arrives or the application closes.',
-    causes: { noAdvisor: 'No advisors', sendFailed: 'Send failed', queued: 'Queued' },
+    causes: {
+      noAdvisor: 'No advisors',
+      sendFailed: 'Send failed',
+      rejected: 'Contact rejected',
+      queued: 'Queued',
+    },
     details: {
+      rejected: 'Their email or phone rejects messages, so retries stopped. Contact the lender.',
       noAdvisor: 'Add an advisor in Partners',
       sendFailed_one: 'The email or SMS failed once. It is retried at least every hour.',
       sendFailed_other:

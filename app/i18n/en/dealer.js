@@ -2,7 +2,7 @@ export const dealer = {
   askingPrice: 'Asking {{price}}',
   validUntil: 'Valid until {{date}}',
   validToday: 'Expires today',
-  offerStatuses: { chosen: 'Chosen', expired: 'Expired' },
+  offerStatuses: { chosen: 'Chosen', expired: 'Expired', withdrawn: 'Withdrawn' },
 
   offers: {
     title: 'Dealer offers',

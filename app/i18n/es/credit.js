@@ -214,8 +214,15 @@ export const credit = {
     title: 'Solicitudes sin entregar',
     intro:
       'Ningún asesor de estas entidades ha recibido el aviso. Trato sigue intentándolo hasta que llegue o la solicitud se cierre.',
-    causes: { noAdvisor: 'Sin asesores', sendFailed: 'Envío fallido', queued: 'En cola' },
+    causes: {
+      noAdvisor: 'Sin asesores',
+      sendFailed: 'Envío fallido',
+      rejected: 'Contacto rechazado',
+      queued: 'En cola',
+    },
     details: {
+      rejected:
+        'Su correo o teléfono rechaza los mensajes y ya no se reintenta. Contacta a la entidad.',
       noAdvisor: 'Agregar un asesor en Aliados',
       sendFailed_one: 'El correo o SMS falló 1 vez. Se reintenta al menos cada hora.',
       sendFailed_other: 'El correo o SMS falló {{count}} veces. Se reintenta al menos cada hora.',

@@ -2,7 +2,7 @@ export const dealer = {
   askingPrice: 'Pides {{price}}',
   validUntil: 'Vale hasta el {{date}}',
   validToday: 'Vence hoy',
-  offerStatuses: { chosen: 'Elegida', expired: 'Vencida' },
+  offerStatuses: { chosen: 'Elegida', expired: 'Vencida', withdrawn: 'Retirada' },
 
   offers: {
     title: 'Ofertas de concesionarios',

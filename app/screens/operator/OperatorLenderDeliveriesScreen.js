@@ -7,7 +7,12 @@ import { Screen } from '../../components/navigation';
 import { useLenderDeliveries } from '../../hooks/credit';
 import { formatTimeAgo } from '../../i18n/dates';
 
-const CAUSE_TONES = { noAdvisor: 'error', sendFailed: 'warning', queued: 'neutral' };
+const CAUSE_TONES = {
+  noAdvisor: 'error',
+  rejected: 'error',
+  sendFailed: 'warning',
+  queued: 'neutral',
+};
 
 export function OperatorLenderDeliveriesScreen({ navigation }) {
   const { t } = useTranslation();
@@ -63,5 +68,6 @@ function DeliveryRow({ delivery, onPress }) {
 
 function getCause(delivery) {
   if (!delivery.has_advisor) return 'noAdvisor';
-  return delivery.attempt_count > 0 ? 'sendFailed' : 'queued';
+  if (delivery.attempt_count === 0) return 'queued';
+  return delivery.next_attempt_at ? 'sendFailed' : 'rejected';
 }

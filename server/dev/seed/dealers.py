@@ -8,7 +8,7 @@ from dev.logins import get_or_create_login
 from dev.seed.tables import Row, build_email, get_user, read_rows, rewind_clock
 from trato.accounts.models import User
 from trato.marketplace.models import Listing
-from trato.marketplace.services import consignments, dealer_offers, inquiries
+from trato.marketplace.services import consignments, dealer_offers, dealer_opt_in, inquiries
 
 OFFER_VALIDITY = timedelta(days=7)
 
@@ -32,7 +32,7 @@ def _apply_event(row: Row) -> None:
     listing = Listing.objects.get(plate=row["plate"])
     match row["action"]:
         case "opt_in":
-            dealer_offers.enable_dealer_offers(seller=user, listing_id=listing.id)
+            dealer_opt_in.enable_dealer_offers(seller=user, listing_id=listing.id)
         case "offer":
             dealer_offers.submit_dealer_offer(
                 dealer=user,

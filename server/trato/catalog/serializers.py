@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from trato.catalog.fields import MAX_CATALOG_ID
 from trato.catalog.models import City, Make, RegulatoryRate, VehicleModel, VehicleType
+from trato.core.fields import QueryIntegerField
 
 
 class MakeQuerySerializer(serializers.Serializer[Any]):
@@ -11,7 +12,7 @@ class MakeQuerySerializer(serializers.Serializer[Any]):
 
 
 class VehicleModelQuerySerializer(MakeQuerySerializer):
-    make_id = serializers.IntegerField(min_value=1, max_value=MAX_CATALOG_ID)
+    make_id = QueryIntegerField(min_value=1, max_value=MAX_CATALOG_ID)
 
 
 class CityQuerySerializer(serializers.Serializer[Any]):

@@ -1,7 +1,9 @@
+from typing import Any
+
 from django.core.exceptions import RequestDataTooBig, SuspiciousOperation
 from django.db import InterfaceError, OperationalError
 from drf_standardized_errors.handler import ExceptionHandler
-from rest_framework.exceptions import ParseError
+from rest_framework.exceptions import APIException, ParseError
 
 from trato.core.errors import BodyTooLargeError, ServiceUnavailableError
 
@@ -19,3 +21,10 @@ class ErrorHandler(ExceptionHandler):
         if isinstance(exc, OperationalError | InterfaceError):
             return ServiceUnavailableError()
         return super().convert_known_exceptions(exc)
+
+    def format_exception(self, exc: APIException) -> dict[str, Any]:
+        body: dict[str, Any] = super().format_exception(exc)
+        for error in body["errors"]:
+            # A detail may quote input that holds a lone surrogate, which UTF-8 cannot encode.
+            error["detail"] = error["detail"].encode(errors="backslashreplace").decode()
+        return body

@@ -1,4 +1,4 @@
-"""API errors. `code` is the stable identifier that the app translates."""
+"""An API error's `code` is the stable identifier that the app translates."""
 
 from rest_framework import exceptions, status
 
@@ -29,3 +29,7 @@ class ServiceUnavailableError(exceptions.APIException):
     status_code = status.HTTP_503_SERVICE_UNAVAILABLE
     default_code = "service_unavailable"
     default_detail = "The database is unavailable. Retry the request."
+
+
+class RecipientRejectedError(OSError):
+    """The SMTP server or SMS gateway reports that the recipient cannot receive the message."""

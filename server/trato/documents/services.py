@@ -2,7 +2,6 @@ from __future__ import annotations
 
 from collections.abc import Iterable, Mapping
 from datetime import datetime
-from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -74,8 +73,13 @@ def erase_user_documents(*, user: User) -> None:
 
 def _delete_with_files(document_sets: Iterable[DocumentSet]) -> None:
     """Files go after commit, so that a rollback never leaves a row without them."""
+    paths: list[str] = []
     for document_set in document_sets:
-        for kind in DocumentKind:
-            delete_file = partial(storages["private"].delete, document_set.get_file_path(kind))
-            transaction.on_commit(delete_file)
+        paths += map(document_set.get_file_path, DocumentKind)
         document_set.delete()
+
+    def delete_files() -> None:
+        for path in paths:
+            storages["private"].delete(path)
+
+    transaction.on_commit(delete_files, robust=True)

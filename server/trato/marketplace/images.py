@@ -5,7 +5,7 @@ from io import BytesIO
 from typing import Any
 
 from django.core.files import File
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from trato.core.errors import InvalidFieldError
 
@@ -13,6 +13,8 @@ MAX_FILE_SIZE = 15 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
 # The JPEG decoder also opens MPO, which many phone cameras write.
 DECODER_NAMES = ("JPEG", "PNG", "WEBP")
+
+ORIENTATION_TAG = ExifTags.Base.Orientation
 
 FULL_EDGE = 1600
 FULL_QUALITY = 82
@@ -48,7 +50,10 @@ def _decode_image(file: File[bytes]) -> Image.Image:
                 raise too_many_pixels
             # A reducing gap of 1 lets the JPEG decoder skip the detail that the resize drops.
             image.thumbnail((FULL_EDGE, FULL_EDGE), reducing_gap=1)
-            return _convert_to_rgb(ImageOps.exif_transpose(image))
+            canvas = _convert_to_rgb(image)
+            # exif_transpose re-encodes every tag and raises on a mistyped one, so it gets only one.
+            canvas.getexif()[ORIENTATION_TAG] = image.getexif().get(ORIENTATION_TAG)
+            return ImageOps.exif_transpose(canvas)
     except Image.DecompressionBombError:
         raise too_many_pixels from None
     except (OSError, SyntaxError, ValueError):

@@ -15,14 +15,14 @@ from trato.accounts.permissions import IsOperator
 from trato.catalog.fields import MAX_CATALOG_ID, CatalogIdField
 from trato.catalog.models import VehicleModel
 from trato.catalog.vehicle_limits import validate_year
-from trato.core.fields import MoneyField, StrictIntegerField
+from trato.core.fields import MoneyField, QueryIntegerField, StrictIntegerField
 from trato.core.requests import parse_body, parse_query
 from trato.pricing.models import MAX_SOURCE_LENGTH, MIN_REFERENCE_PRICE, PriceReference
 from trato.pricing.references import save_price_reference
 
 
 class OperatorPriceQuerySerializer(serializers.Serializer[Any]):
-    model_id = serializers.IntegerField(min_value=1, max_value=MAX_CATALOG_ID)
+    model_id = QueryIntegerField(min_value=1, max_value=MAX_CATALOG_ID)
 
 
 class OperatorPriceUpdateSerializer(serializers.Serializer[Any]):

@@ -46,3 +46,6 @@ class PriceGuideSerializer(serializers.Serializer[Any]):
     prices = BandPricesSerializer(
         allow_null=True, help_text="Null when there is no source or a price rounds to zero."
     )
+    suspicious_below_price = serializers.IntegerField(
+        allow_null=True, help_text="A lower asking price is rated suspicious. Null with `prices`."
+    )

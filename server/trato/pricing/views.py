@@ -6,6 +6,7 @@ from rest_framework.views import APIView
 
 from trato.core.requests import parse_query
 from trato.pricing.guide import calculate_price_guide
+from trato.pricing.rating import calculate_suspicious_threshold
 from trato.pricing.selectors import list_price_references
 from trato.pricing.serializers import PriceGuideQuerySerializer, PriceGuideSerializer
 
@@ -22,5 +23,11 @@ class PriceGuideView(APIView):
         guide = calculate_price_guide(
             reference_prices=[reference.median_price for reference in references], **query
         )
-        body = {"sources": references, "factors": guide, "prices": guide and guide.prices}
+        prices = guide.prices if guide else None
+        body = {
+            "sources": references,
+            "factors": guide,
+            "prices": prices,
+            "suspicious_below_price": calculate_suspicious_threshold(prices) if prices else None,
+        }
         return Response(PriceGuideSerializer(body).data)

@@ -84,6 +84,12 @@ describe('Dealer Offers', () => {
     expect(screen.queryByRole('button', { name: /Elegir/ })).toBeNull();
   });
 
+  test('a withdrawn offer is not shown as expired', async () => {
+    await renderOffers({ offers: [{ ...OFFER, status: 'expired', is_withdrawn: true }] });
+
+    expect(await screen.findByText('Retirada')).toBeVisible();
+  });
+
   test('a live event shows a new offer', async () => {
     const { emitLiveEvent } = await renderOffers({ offers: [] });
     await screen.findByText('Esperando ofertas');

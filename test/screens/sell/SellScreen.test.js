@@ -72,6 +72,14 @@ test('a taken-down listing shows the reason', async () => {
   expect(screen.getByText('Fotos de otro carro')).toBeOnTheScreen();
 });
 
+test('a taken-down listing can be deleted', async () => {
+  await renderListing({ status: 'withdrawn', takedown_reason: 'Fotos de otro carro' });
+
+  openActions();
+
+  expect(await screen.findByText('Eliminar')).toBeOnTheScreen();
+});
+
 test('the list shows a pause once it is saved', async () => {
   await renderListing();
   server.onPost('/me/listings/listing-1/pause').reply(200, {});

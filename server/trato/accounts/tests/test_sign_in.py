@@ -153,6 +153,15 @@ def test_failed_send_is_a_503(guest_client):
     assert get_error(response) == (503, "code_not_sent", None)
 
 
+def test_address_that_smtp_cannot_encode_is_a_503(guest_client, settings):
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    guest_client.raise_request_exception = False
+    with mock.patch("smtplib.SMTP"):
+        response = guest_client.post("/auth/request", {"contact": "ana@a\u05d0.com"})
+
+    assert get_error(response) == (503, "code_not_sent", None)
+
+
 def test_phone_is_refused_without_an_sms_gateway(guest_client, settings):
     settings.SMS_BACKEND = None
 

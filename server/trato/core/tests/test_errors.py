@@ -46,3 +46,9 @@ def test_log_line_holds_no_contact():
     record = logging.makeLogRecord({"msg": "Refused laura@example.com and +573001234567"})
 
     assert RedactingFormatter().format(record) == "Refused [redacted] and [redacted]"
+
+
+def test_lone_surrogate_quoted_in_an_error_is_a_400(guest_client):
+    response = post_json_text(guest_client, r'{"contact": "ana@example.com", "language": "\ud800"}')
+
+    assert get_error(response) == (400, "invalid_choice", "language")

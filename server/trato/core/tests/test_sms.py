@@ -3,6 +3,7 @@ from unittest import mock
 import httpx
 import pytest
 
+from trato.core.errors import RecipientRejectedError
 from trato.core.sms import GatewaySmsBackend
 
 GATEWAY_URL = "https://sms.example/send"
@@ -31,6 +32,13 @@ def test_gateway_refusal_raises_os_error(post):
     post.return_value = httpx.Response(500, request=httpx.Request("POST", GATEWAY_URL))
 
     with pytest.raises(OSError, match="SMS gateway request failed"):
+        GatewaySmsBackend().send_message(phone="+573001234567", body="Hola")
+
+
+def test_gateway_422_is_a_rejected_recipient(post):
+    post.return_value = httpx.Response(422)
+
+    with pytest.raises(RecipientRejectedError):
         GatewaySmsBackend().send_message(phone="+573001234567", body="Hola")
 
 

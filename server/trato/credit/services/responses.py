@@ -32,24 +32,28 @@ def answer_application(
     approved_monthly_rate: Decimal | None = None,
     approved_term_months: int | None = None,
 ) -> None:
-    """Save the lender's answer in `advisor`'s name. `version` is the one that they last read."""
+    """Save the lender's answer in `advisor`'s name. `version` is the one that they last read.
+
+    Repeating the saved answer changes nothing.
+    """
     advisor = lock_user(advisor)
     response = lock_response(list_advisor_responses(advisor), response_id)
+    answer: dict[str, Any] = {
+        "status": status,
+        "advisor": advisor,
+        "message": message,
+        "approved_amount": approved_amount,
+        "approved_monthly_rate": approved_monthly_rate,
+        "approved_term_months": approved_term_months,
+    }
     if response.version != version:
+        if all(getattr(response, name) == value for name, value in answer.items()):
+            return
         raise ConflictError(
             code="stale_response",
             detail=f"version is {version}, but the response is at version {response.version}.",
         )
-
-    save_response_status(
-        response,
-        status,
-        advisor=advisor,
-        message=message,
-        approved_amount=approved_amount,
-        approved_monthly_rate=approved_monthly_rate,
-        approved_term_months=approved_term_months,
-    )
+    save_response_status(response, **answer)
     stop_delivery(LenderResponse.objects.filter(id=response.id))
     close_if_answered(response.application)
     notify_applicant(

@@ -122,6 +122,12 @@ def test_colleague_sees_who_took_the_application(
     assert row["advisor"]["full_name"] == "Camila Rojas"
 
 
+def test_repeated_answer_returns_the_first_result(advisor_client, lender_response):
+    first_response = send_answer(advisor_client, lender_response)
+
+    assert send_answer(advisor_client, lender_response).json() == first_response.json()
+
+
 def test_stale_update_is_refused(advisor, advisor_client, lender_response, create_client):
     colleague_client = create_client(AdvisorFactory(partner=advisor.partner))
     send_answer(advisor_client, lender_response, status="reviewing")

@@ -38,6 +38,7 @@ class DealerOfferSerializer(serializers.Serializer[DealerOffer]):
     amount = serializers.IntegerField()
     valid_until = serializers.DateField()
     status = serializers.ChoiceField(DealerOffer.Status.choices, source="current_status")
+    is_withdrawn = serializers.BooleanField(help_text="True only with status expired.")
     created_at = serializers.DateTimeField()
 
 

@@ -22,7 +22,8 @@ from trato.marketplace.api.introductions import render_introduction
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import DealerOffer, Listing
 from trato.marketplace.selectors.dealer_offers import list_received_offers
-from trato.marketplace.services import dealer_offers as services
+from trato.marketplace.services.dealer_offers import choose_dealer_offer
+from trato.marketplace.services.dealer_opt_in import disable_dealer_offers, enable_dealer_offers
 
 
 class DealerOptInSerializer(serializers.Serializer[Listing]):
@@ -51,12 +52,12 @@ class DealerOptInView(APIView):
     def put(self, request: Request, listing_id: UUID) -> Response:
         seller = get_user(request)
         enforce_rate_limit(scope="dealer_opt_in", subject=seller.id)
-        listing = services.enable_dealer_offers(seller=seller, listing_id=listing_id)
+        listing = enable_dealer_offers(seller=seller, listing_id=listing_id)
         return Response(DealerOptInSerializer(listing, context={"request": request}).data)
 
     @extend_schema(responses={200: DealerOptInSerializer})
     def delete(self, request: Request, listing_id: UUID) -> Response:
-        listing = services.disable_dealer_offers(seller=get_user(request), listing_id=listing_id)
+        listing = disable_dealer_offers(seller=get_user(request), listing_id=listing_id)
         return Response(DealerOptInSerializer(listing, context={"request": request}).data)
 
 
@@ -80,7 +81,7 @@ class DealerOfferChoiceView(APIView):
 
     @extend_schema(request=None, responses=IntroductionSerializer)
     def post(self, request: Request, offer_id: UUID) -> Response:
-        introduction = services.choose_dealer_offer(seller=get_user(request), offer_id=offer_id)
+        introduction = choose_dealer_offer(seller=get_user(request), offer_id=offer_id)
         return render_introduction(request, introduction.id)
 
 

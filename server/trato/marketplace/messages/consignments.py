@@ -15,8 +15,8 @@ CONSIGNMENT_CANCELLED = NotificationTemplate(
     category=Category.STAFF,
     title=LocalizedText(es="Un vehículo salió de la vitrina", en="A vehicle left the showroom"),
     body=LocalizedText(
-        es="Quien vende el {vehicle} canceló la consignación.",
-        en="The seller of the {vehicle} cancelled the consignment.",
+        es="Se canceló la consignación del {vehicle}.",
+        en="The consignment of the {vehicle} was cancelled.",
     ),
 )
 CONSIGNMENT_APPROVED = NotificationTemplate(

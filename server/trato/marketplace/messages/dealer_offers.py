@@ -30,9 +30,18 @@ NEW_DEALER_OFFER = NotificationTemplate(
     ),
     needs_answer=True,
 )
-DEALER_OFFER_NOT_CHOSEN = NotificationTemplate(
+DEALER_OFFER_WITHDRAWN = NotificationTemplate(
+    category=Category.BIDS,
+    title=LocalizedText(es="Un concesionario retiró su oferta", en="A dealer withdrew its offer"),
+    body=LocalizedText(
+        es="La oferta de {amount} por tu {vehicle} ya no está vigente.",
+        en="The offer of {amount} on your {vehicle} is no longer open.",
+    ),
+)
+
+DEALER_OFFER_DECLINED = NotificationTemplate(
     category=Category.STAFF,
-    title=LocalizedText(es="Eligieron otra oferta", en="Another offer was chosen"),
+    title=LocalizedText(es="Tu oferta no fue elegida", en="Your offer was not chosen"),
     body=LocalizedText(
         es="Tu oferta por el {vehicle} ya no está vigente.",
         en="Your offer on the {vehicle} is no longer open.",

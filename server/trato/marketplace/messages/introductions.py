@@ -2,6 +2,15 @@ from trato.core.text import LocalizedText
 from trato.notifications.models import Category
 from trato.notifications.service import NotificationTemplate
 
+NEW_INTRODUCTION = NotificationTemplate(
+    category=Category.STAFF,
+    title=LocalizedText(es="Nuevo trato", en="New introduction"),
+    body=LocalizedText(
+        es="Hay trato por un {vehicle}. Confirma que las partes se contacten.",
+        en="A {vehicle} is agreed. Check that the parties get in touch.",
+    ),
+)
+
 INTRODUCTION_FAILED = NotificationTemplate(
     category=Category.INTRODUCTIONS,
     title=LocalizedText(es="El trato no se concretó", en="The deal fell through"),

@@ -10,6 +10,8 @@ from trato.marketplace.models.dealer_offer import DealerOffer
 from trato.marketplace.models.listing import Listing
 
 TRANSFER_REMINDER_INTERVAL = timedelta(days=7)
+# Covers the legal deadline for filing the transfer, 60 business days.
+TRANSFER_REMINDER_PERIOD = timedelta(days=90)
 
 
 class IntroductionRole(models.TextChoices):
@@ -35,7 +37,7 @@ class Introduction(BaseModel):
     seller_shares_id_number = models.BooleanField(default=False)
     buyer_shares_id_number = models.BooleanField(default=False)
     next_reminder_at = models.DateTimeField(
-        null=True, help_text="Null once the transfer is registered or the introduction fails."
+        null=True, help_text="Null when no further transfer reminder is due."
     )
 
     class Meta:

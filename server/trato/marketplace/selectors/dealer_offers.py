@@ -80,7 +80,7 @@ def list_listings_to_notify_of_eligibility() -> QuerySet[Listing]:
 
 
 def list_active_dealers() -> QuerySet[User]:
-    return User.objects.filter(role=User.Role.DEALER, partner__is_active=True)
+    return User.objects.filter(role=User.Role.DEALER, partner__is_active=True, suspended_at=None)
 
 
 def _get_open_condition() -> Q:

@@ -6,19 +6,20 @@ from django.utils import timezone
 
 from trato.accounts.locking import lock_user
 from trato.accounts.models import User
-from trato.core.events import OPERATORS_TOPIC, get_user_topic, publish_event
+from trato.accounts.selectors import list_operators
 from trato.core.text import format_pesos
 from trato.core.transitions import change_status
 from trato.marketplace.messages.bids import OFFER_ACCEPTED
+from trato.marketplace.messages.introductions import NEW_INTRODUCTION
 from trato.marketplace.models import Bid, DealerOffer, Introduction, Listing
 from trato.marketplace.models.introduction import TRANSFER_REMINDER_INTERVAL
 from trato.marketplace.models.listing import LISTING_TRANSITIONS
 from trato.marketplace.services.bids import require_open_bid
 from trato.marketplace.services.closing import cancel_open_consignment, end_open_offers
-from trato.marketplace.services.events import publish_bid_change
+from trato.marketplace.services.events import publish_bid_change, publish_introduction_change
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.targets import get_introduction_target
-from trato.notifications.service import notify_users
+from trato.notifications.service import Target, notify_users
 
 
 @transaction.atomic
@@ -67,10 +68,8 @@ def create_introduction(
         vehicle=listing.title,
         amount=format_pesos(amount),
     )
+    notify_users(
+        list_operators(), NEW_INTRODUCTION, Target("OperatorIntroductions"), vehicle=listing.title
+    )
     publish_introduction_change(introduction)
     return introduction
-
-
-def publish_introduction_change(introduction: Introduction) -> None:
-    party_topics = map(get_user_topic, [introduction.seller_id, introduction.buyer_id])
-    publish_event(topics=[*party_topics, OPERATORS_TOPIC], resource="introductions")

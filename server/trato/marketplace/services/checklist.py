@@ -8,8 +8,12 @@ from trato.accounts.models import User
 from trato.marketplace.messages.introductions import TRANSFER_REGISTERED, TRANSFER_REMINDER
 from trato.marketplace.models import Introduction
 from trato.marketplace.models.checklist import ChecklistStep
-from trato.marketplace.models.introduction import TRANSFER_REMINDER_INTERVAL, IntroductionRole
-from trato.marketplace.services.acceptance import publish_introduction_change
+from trato.marketplace.models.introduction import (
+    TRANSFER_REMINDER_INTERVAL,
+    TRANSFER_REMINDER_PERIOD,
+    IntroductionRole,
+)
+from trato.marketplace.services.events import publish_introduction_change
 from trato.marketplace.services.introductions import (
     lock_introduction,
     notify_parties,
@@ -25,7 +29,7 @@ def set_step_completion(
     introduction = lock_introduction(user, introduction_id)
     require_current_party(introduction, user)
     role = introduction.get_role(user)
-    # A buyer who could mark the payment could pass that mark off as a receipt.
+    # A buyer could present their own mark of the payment step as proof of payment.
     if step == ChecklistStep.PAYMENT and role != IntroductionRole.SELLER:
         raise PermissionDenied("Only the seller can mark the payment step.", code="seller_only")
 
@@ -57,7 +61,9 @@ def send_transfer_reminder(*, listing_id: UUID) -> None:
 
 
 def _schedule_reminder(introduction: Introduction) -> None:
-    introduction.next_reminder_at = timezone.now() + TRANSFER_REMINDER_INTERVAL
+    due_at = timezone.now() + TRANSFER_REMINDER_INTERVAL
+    is_within_period = due_at <= introduction.created_at + TRANSFER_REMINDER_PERIOD
+    introduction.next_reminder_at = due_at if is_within_period else None
     introduction.save(update_fields=["next_reminder_at"])
 
 

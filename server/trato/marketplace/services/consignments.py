@@ -10,7 +10,7 @@ from trato.accounts.locking import lock_user
 from trato.accounts.models import User
 from trato.accounts.selectors import list_operators
 from trato.core.errors import ConflictError
-from trato.core.events import DEALERS_TOPIC, OPERATORS_TOPIC, get_user_topic, publish_event
+from trato.core.events import OPERATORS_TOPIC, publish_event
 from trato.core.text import format_pesos
 from trato.core.transitions import change_status
 from trato.marketplace.messages import consignments as messages
@@ -18,7 +18,7 @@ from trato.marketplace.models import Consignment, Listing
 from trato.marketplace.models.consignment import CONSIGNMENT_TRANSITIONS, OPEN_CONSIGNMENT_STATUSES
 from trato.marketplace.models.listing import LISTING_TRANSITIONS
 from trato.marketplace.services.closing import end_open_offers
-from trato.marketplace.services.events import publish_listing_change
+from trato.marketplace.services.events import publish_consignment_change
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.targets import get_listing_target
 from trato.notifications.service import NotificationTemplate, Target, notify_users
@@ -40,7 +40,7 @@ def request_consignment(*, seller: User, listing_id: UUID) -> Consignment:
     consignment = listing.consignments.create()
     target = Target("OperatorConsignments")
     notify_users(list_operators(), messages.CONSIGNMENT_REQUESTED, target, vehicle=listing.title)
-    _publish_consignment_change(listing)
+    publish_consignment_change(listing)
     return consignment
 
 
@@ -136,7 +136,7 @@ def _change_consignment_status(consignment: Consignment, status: str, **changes:
     listing = consignment.listing
     listing.is_in_showroom = status == Status.APPROVED
     listing.save(update_fields=["is_in_showroom"])
-    _publish_consignment_change(listing)
+    publish_consignment_change(listing)
 
 
 def _notify_seller(
@@ -145,11 +145,3 @@ def _notify_seller(
     listing = consignment.listing
     target = get_listing_target(listing, "Consignment")
     notify_users([listing.seller], template, target, vehicle=listing.title, **parameters)
-
-
-def _publish_consignment_change(listing: Listing) -> None:
-    topics = [OPERATORS_TOPIC, get_user_topic(listing.seller_id)]
-    publish_event(topics=topics, resource="consignments")
-    publish_listing_change(listing)
-    if listing.dealer_offers_enabled:
-        publish_event(topics=[DEALERS_TOPIC], resource="dealer-offers")

@@ -10,51 +10,17 @@ from rest_framework.exceptions import NotFound, PermissionDenied
 from trato.accounts.locking import lock_user
 from trato.accounts.models import Partner, User
 from trato.core.errors import ConflictError, InvalidFieldError
-from trato.core.events import DEALERS_TOPIC, get_user_topic, publish_event
 from trato.core.text import format_pesos
 from trato.marketplace.messages import dealer_offers as messages
 from trato.marketplace.models import DealerOffer, Introduction, Listing
-from trato.marketplace.selectors import dealer_offers as selectors
 from trato.marketplace.services.acceptance import create_introduction
 from trato.marketplace.services.closing import expire_dealer_offers
-from trato.marketplace.services.events import publish_dealer_offer_change, publish_listing_change
+from trato.marketplace.services.events import publish_dealer_offer_change
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.targets import get_listing_target
-from trato.notifications.service import Target, notify_users
+from trato.notifications.service import NotificationTemplate, notify_users
 
 MAX_VALIDITY = timedelta(days=90)
-DEALER_TAB_TARGET = Target("Dealer")
-
-
-@transaction.atomic
-def enable_dealer_offers(*, seller: User, listing_id: UUID) -> Listing:
-    lock_user(seller)
-    listing = lock_listing(listing_id, seller=seller)
-    if not listing.is_eligible_for_dealer_offers:
-        raise ConflictError(
-            code="dealer_offers_unavailable",
-            detail="The listing must be active or paused, outside the showroom, "
-            "and published at least 60 days ago.",
-        )
-    if not listing.dealer_offers_enabled:
-        _save_opt_in(listing, is_enabled=True)
-        notify_users(
-            selectors.list_active_dealers().exclude(id=seller.id),
-            messages.NEW_DEALER_VEHICLE,
-            DEALER_TAB_TARGET,
-            vehicle=listing.title,
-            city=listing.city.name,
-        )
-    return listing
-
-
-@transaction.atomic
-def disable_dealer_offers(*, seller: User, listing_id: UUID) -> Listing:
-    lock_user(seller)
-    listing = lock_listing(listing_id, seller=seller)
-    expire_dealer_offers(listing, listing.dealer_offers.all())
-    _save_opt_in(listing, is_enabled=False)
-    return listing
 
 
 @transaction.atomic
@@ -79,29 +45,25 @@ def submit_dealer_offer(
         return repeated_offer
     expire_dealer_offers(listing, firm_offers)
     offer = listing.dealer_offers.create(partner=partner, author=dealer, **terms)
-    notify_users(
-        [listing.seller],
-        messages.NEW_DEALER_OFFER,
-        get_listing_target(listing, "DealerOffers"),
-        vehicle=listing.title,
-        amount=format_pesos(amount),
-        valid_until=valid_until,
-    )
-    publish_dealer_offer_change(listing, [offer.partner_id])
+    _announce_to_seller(listing, offer, messages.NEW_DEALER_OFFER)
     return offer
 
 
 @transaction.atomic
 def withdraw_dealer_offer(*, dealer: User, offer_id: UUID) -> DealerOffer:
-    """Any of the firm's staff may withdraw. A withdrawn offer is stored as expired."""
+    """Any of the firm's staff may withdraw. The offer becomes expired, with `is_withdrawn` set."""
     lock_user(dealer)
     partner = _lock_active_partner(dealer)
     offer = get_object_or_404(DealerOffer, id=offer_id, partner=partner)
     listing = lock_listing(offer.listing_id)
-    expire_dealer_offers(listing, listing.dealer_offers.filter(id=offer.id))
     offer.refresh_from_db()
     if offer.status == DealerOffer.Status.CHOSEN:
         raise ConflictError(code="dealer_offer_chosen", detail="The offer's status is chosen.")
+    if offer.current_status == DealerOffer.Status.OPEN:
+        offer.status = DealerOffer.Status.EXPIRED
+        offer.is_withdrawn = True
+        offer.save(update_fields=["status", "is_withdrawn"])
+        _announce_to_seller(listing, offer, messages.DEALER_OFFER_WITHDRAWN)
     return offer
 
 
@@ -119,13 +81,6 @@ def choose_dealer_offer(*, seller: User, offer_id: UUID) -> Introduction:
 
     offer.status = DealerOffer.Status.CHOSEN
     offer.save(update_fields=["status"])
-    other_offers = selectors.list_open_dealer_offers().filter(listing=listing)
-    notify_users(
-        User.objects.filter(id__in=other_offers.values("author_id")),
-        messages.DEALER_OFFER_NOT_CHOSEN,
-        DEALER_TAB_TARGET,
-        vehicle=listing.title,
-    )
     publish_dealer_offer_change(listing, [offer.partner_id])
     return create_introduction(listing, buyer=offer.author, amount=offer.amount, dealer_offer=offer)
 
@@ -148,19 +103,18 @@ def expire_offers_across_listings(offers: QuerySet[DealerOffer]) -> None:
             expire_dealer_offers(lock_listing(listing_id), offers.filter(listing_id=listing_id))
 
 
-@transaction.atomic
-def notify_dealer_eligibility(*, listing_id: UUID) -> None:
-    """Tell the seller, once per listing, that dealer offers are available."""
-    listing = lock_listing(listing_id)
-    due_listings = selectors.list_listings_to_notify_of_eligibility().filter(id=listing_id)
-    if due_listings.update(dealer_eligibility_notified_at=timezone.now()):
-        notify_users(
-            [listing.seller],
-            messages.DEALER_OFFERS_AVAILABLE,
-            get_listing_target(listing, "DealerOffers"),
-            vehicle=listing.title,
-        )
-        publish_listing_change(listing)
+def _announce_to_seller(
+    listing: Listing, offer: DealerOffer, template: NotificationTemplate
+) -> None:
+    notify_users(
+        [listing.seller],
+        template,
+        get_listing_target(listing, "DealerOffers"),
+        vehicle=listing.title,
+        amount=format_pesos(offer.amount),
+        valid_until=offer.valid_until,
+    )
+    publish_dealer_offer_change(listing, [offer.partner_id])
 
 
 def _lock_active_partner(dealer: User) -> Partner:
@@ -180,11 +134,3 @@ def _validate_valid_until(valid_until: date) -> None:
             code="valid_until_out_of_range",
             detail=f"valid_until must be from {today} to {today + MAX_VALIDITY}.",
         )
-
-
-def _save_opt_in(listing: Listing, *, is_enabled: bool) -> None:
-    listing.dealer_offers_enabled = is_enabled
-    listing.save(update_fields=["dealer_offers_enabled"])
-    topics = [DEALERS_TOPIC, get_user_topic(listing.seller_id)]
-    publish_event(topics=topics, resource="dealer-offers")
-    publish_listing_change(listing)

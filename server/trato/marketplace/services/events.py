@@ -1,8 +1,15 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from trato.core.events import get_listing_topic, get_partner_topic, get_user_topic, publish_event
-from trato.marketplace.models import Listing
+from trato.core.events import (
+    DEALERS_TOPIC,
+    OPERATORS_TOPIC,
+    get_listing_topic,
+    get_partner_topic,
+    get_user_topic,
+    publish_event,
+)
+from trato.marketplace.models import Introduction, Listing
 
 
 def publish_listing_change(listing: Listing) -> None:
@@ -34,3 +41,21 @@ def publish_dealer_offer_change(listing: Listing, partner_ids: Iterable[UUID]) -
     partner_topics = map(get_partner_topic, partner_ids)
     publish_event(topics=[seller_topic, *partner_topics], resource="dealer-offers")
     publish_event(topics=[seller_topic], resource="my-listings")
+
+
+def publish_dealer_listing_change(listing: Listing) -> None:
+    """Refresh every dealer's list of vehicles, if the listing is opted in."""
+    if listing.dealer_offers_enabled:
+        publish_event(topics=[DEALERS_TOPIC], resource="dealer-offers")
+
+
+def publish_consignment_change(listing: Listing) -> None:
+    topics = [OPERATORS_TOPIC, get_user_topic(listing.seller_id)]
+    publish_event(topics=topics, resource="consignments")
+    publish_listing_change(listing)
+    publish_dealer_listing_change(listing)
+
+
+def publish_introduction_change(introduction: Introduction) -> None:
+    party_topics = map(get_user_topic, [introduction.seller_id, introduction.buyer_id])
+    publish_event(topics=[*party_topics, OPERATORS_TOPIC], resource="introductions")

@@ -7,15 +7,19 @@ from rest_framework.exceptions import PermissionDenied
 from trato.accounts.locking import lock_user
 from trato.accounts.models import User
 from trato.core.errors import ConflictError
-from trato.core.events import DEALERS_TOPIC, get_user_topic, publish_event
+from trato.core.events import get_user_topic, publish_event
 from trato.core.transitions import change_status
 from trato.marketplace.messages import introductions as messages
 from trato.marketplace.models import Bid, Introduction, Listing
 from trato.marketplace.models.introduction import INTRODUCTION_TRANSITIONS, IntroductionRole
 from trato.marketplace.models.listing import LISTING_TRANSITIONS
 from trato.marketplace.selectors.introductions import list_visible_introductions
-from trato.marketplace.services.acceptance import publish_introduction_change
-from trato.marketplace.services.events import publish_bid_change, publish_listing_change
+from trato.marketplace.services.events import (
+    publish_bid_change,
+    publish_dealer_listing_change,
+    publish_introduction_change,
+    publish_listing_change,
+)
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.targets import get_introduction_target, get_listing_target
 from trato.notifications.service import NotificationTemplate, notify_users
@@ -84,8 +88,7 @@ def reopen_listing(*, seller: User, listing_id: UUID) -> Listing:
     publish_listing_change(listing)
     publish_bid_change(listing, [bidder.id for bidder in bidders])
     publish_event(topics=[get_user_topic(seller.id)], resource="introductions")
-    if listing.dealer_offers_enabled:
-        publish_event(topics=[DEALERS_TOPIC], resource="dealer-offers")
+    publish_dealer_listing_change(listing)
     return listing
 
 

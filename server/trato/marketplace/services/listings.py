@@ -10,7 +10,6 @@ from django.utils import timezone
 from trato.accounts.locking import lock_user
 from trato.accounts.models import User
 from trato.core.errors import ConflictError, InvalidFieldError
-from trato.core.events import DEALERS_TOPIC, publish_event
 from trato.core.transitions import change_status
 from trato.marketplace.models import Listing
 from trato.marketplace.models.introduction import OPEN_INTRODUCTION_STATUSES
@@ -20,7 +19,7 @@ from trato.marketplace.public_text import validate_public_text
 from trato.marketplace.selectors.dealer_offers import list_open_dealer_offers
 from trato.marketplace.selectors.own_listings import get_plate_availability
 from trato.marketplace.services.closing import cancel_open_consignment, end_open_offers
-from trato.marketplace.services.events import publish_listing_change
+from trato.marketplace.services.events import publish_dealer_listing_change, publish_listing_change
 from trato.marketplace.services.favourites import notify_price_drop
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.photos import set_listing_photos
@@ -72,8 +71,7 @@ def update_listing(
     if is_draft and listing.asking_price is not None:
         _publish_draft(listing)
     notify_price_drop(listing, previous_price=previous_price)
-    if listing.dealer_offers_enabled:
-        publish_event(topics=[DEALERS_TOPIC], resource="dealer-offers")
+    publish_dealer_listing_change(listing)
     publish_listing_change(listing)
     return listing
 
@@ -88,6 +86,7 @@ def resume_listing(*, seller: User, listing_id: UUID) -> None:
 
 @transaction.atomic
 def delete_listing(*, seller: User, listing_id: UUID) -> None:
+    """Withdraw the listing. One that the operator took down leaves the seller's list."""
     lock_user(seller)
     listing = lock_listing(listing_id, seller=seller)
     if listing.introductions.filter(status__in=OPEN_INTRODUCTION_STATUSES).exists():
@@ -96,6 +95,11 @@ def delete_listing(*, seller: User, listing_id: UUID) -> None:
         )
     if listing.status != Listing.Status.WITHDRAWN:
         withdraw_locked_listing(listing)
+    elif listing.takedown_reason:
+        # The report keeps the reason for the operator.
+        listing.takedown_reason = ""
+        listing.save(update_fields=["takedown_reason"])
+        publish_listing_change(listing)
 
 
 def withdraw_locked_listing(listing: Listing) -> None:
@@ -106,6 +110,7 @@ def withdraw_locked_listing(listing: Listing) -> None:
     change_status(listing, Listing.Status.WITHDRAWN, LISTING_TRANSITIONS)
     cancel_open_consignment(listing)
     end_open_offers(listing)
+    publish_listing_change(listing)
 
 
 @transaction.atomic
@@ -115,6 +120,7 @@ def _set_pause_status(seller: User, listing_id: UUID, status: Listing.Status) ->
     if listing.status != status:
         change_status(listing, status, PAUSE_TRANSITIONS)
         publish_listing_change(listing)
+        publish_dealer_listing_change(listing)
 
 
 def _save_fields(listing: Listing, fields: dict[str, Any]) -> None:

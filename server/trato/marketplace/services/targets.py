@@ -3,6 +3,8 @@
 from trato.marketplace.models import Introduction, Listing
 from trato.notifications.service import Target
 
+DEALER_TAB_TARGET = Target("Dealer")
+
 
 def get_listing_target(listing: Listing, screen: str = "ListingDetail") -> Target:
     return Target(screen, {"listingId": str(listing.id)})

@@ -4,11 +4,16 @@ from unittest.mock import patch
 import pytest
 
 from tests.helpers import list_notification_titles
-from trato.accounts.tests.factories import UserFactory
+from trato.accounts.tests.factories import OperatorFactory, UserFactory
 from trato.marketplace.models import Introduction
 from trato.marketplace.services.acceptance import accept_bid
 from trato.marketplace.services.bids import decline_bid
-from trato.marketplace.tests.factories import ListingFactory, create_bid
+from trato.marketplace.tests.dealer_factories import DealerOfferFactory
+from trato.marketplace.tests.factories import (
+    ListingFactory,
+    create_accepted_bid_introduction,
+    create_bid,
+)
 from trato.notifications.models import Notification
 
 pytestmark = pytest.mark.django_db
@@ -90,6 +95,23 @@ def test_acceptance_notifies_the_other_bidders(sent_notifications):
     assert list_notification_titles(sent_notifications, other_bidder) == [
         "Tu oferta no fue aceptada"
     ]
+
+
+def test_acceptance_notifies_the_operator(sent_notifications):
+    operator = OperatorFactory()
+
+    create_accepted_bid_introduction()
+
+    assert list_notification_titles(sent_notifications, operator) == ["Nuevo trato"]
+
+
+def test_acceptance_notifies_the_author_of_an_open_dealer_offer(sent_notifications):
+    offer = DealerOfferFactory()
+
+    create_accepted_bid_introduction(offer.listing)
+
+    titles = list_notification_titles(sent_notifications, offer.author)
+    assert titles == ["Tu oferta no fue elegida"]
 
 
 def test_notifications_and_events_hold_no_identity(django_capture_on_commit_callbacks):

@@ -135,6 +135,12 @@ def test_reminder_repeats_weekly(list_reminded_user_ids):
     assert [len(list_reminded_user_ids(instant)) for instant in instants] == [2, 0, 2]
 
 
+def test_twelfth_reminder_is_the_last(list_reminded_user_ids):
+    instants = ["2026-08-24T12:00:00Z", "2026-08-31T12:00:00Z"]
+
+    assert [len(list_reminded_user_ids(instant)) for instant in instants] == [2, 0]
+
+
 def test_reminder_continues_after_closing(introduction, list_reminded_user_ids):
     close_introduction(user=introduction.seller, introduction_id=introduction.id)
 

@@ -132,7 +132,7 @@ def test_choosing_offer_notifies_each_author(seller_client, listing, sent_notifi
 
     assert {n.user_id: n.title for n in sent_notifications} == {
         offer.author_id: "¡Aceptaron tu oferta!",
-        other_offer.author_id: "Eligieron otra oferta",
+        other_offer.author_id: "Tu oferta no fue elegida",
     }
 
 

@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime
 
 import pytest
 
-from tests.helpers import get_error
+from tests.helpers import get_error, list_notification_titles
 from trato.accounts.tests.factories import AdvisorFactory, DealerFactory, UserFactory
 from trato.marketplace.models import DealerOffer
 from trato.marketplace.services.dealer_offers import (
@@ -136,6 +136,27 @@ def test_withdrawal_expires_offer(create_client):
     response = create_client(offer.author).post(f"/dealer-offers/{offer.id}/withdraw")
 
     assert response.json()["status"] == "expired"
+
+
+@pytest.mark.parametrize(("status", "expected"), [("open", True), ("expired", False)])
+def test_seller_sees_withdrawal_of_open_offer_only(create_client, status, expected):
+    offer = DealerOfferFactory(status=status)
+
+    create_client(offer.author).post(f"/dealer-offers/{offer.id}/withdraw")
+
+    page = create_client(offer.listing.seller).get(f"/listings/{offer.listing_id}/dealer-offers")
+    assert page.json()["results"][0]["is_withdrawn"] is expected
+
+
+def test_repeated_withdrawal_notifies_seller_once(create_client, sent_notifications):
+    offer = DealerOfferFactory()
+
+    for _ in range(2):
+        create_client(offer.author).post(f"/dealer-offers/{offer.id}/withdraw")
+
+    assert list_notification_titles(sent_notifications, offer.listing.seller) == [
+        "Un concesionario retiró su oferta"
+    ]
 
 
 def test_withdrawal_of_competitors_offer_is_not_found(create_client):

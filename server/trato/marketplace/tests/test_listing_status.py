@@ -1,7 +1,8 @@
 import pytest
 
-from tests.helpers import get_error
-from trato.accounts.tests.factories import DealerFactory, UserFactory
+from tests.helpers import get_error, list_notification_titles
+from trato.accounts.tests.factories import DealerFactory, OperatorFactory, UserFactory
+from trato.marketplace.tests.dealer_factories import ApprovedConsignmentFactory
 from trato.marketplace.tests.factories import (
     ListingFactory,
     create_accepted_bid_introduction,
@@ -89,6 +90,25 @@ def test_delete_cancels_consignment(listing, client):
     client.delete(f"/me/listings/{listing.id}")
 
     assert listing.consignments.get().status == "cancelled"
+
+
+def test_delete_of_showroom_vehicle_notifies_operator(create_client, sent_notifications):
+    operator = OperatorFactory()
+    listing = ApprovedConsignmentFactory().listing
+
+    create_client(listing.seller).delete(f"/me/listings/{listing.id}")
+
+    titles = list_notification_titles(sent_notifications, operator)
+    assert titles == ["Un vehículo salió de la vitrina"]
+
+
+def test_delete_removes_taken_down_listing_from_own_list(create_client):
+    listing = ListingFactory(status="withdrawn", takedown_reason="Fotos de otro carro")
+    client = create_client(listing.seller)
+
+    client.delete(f"/me/listings/{listing.id}")
+
+    assert client.get("/me/listings").json()["results"] == []
 
 
 def test_delete_is_refused_during_open_introduction(listing, client):

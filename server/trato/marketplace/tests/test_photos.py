@@ -71,6 +71,18 @@ def test_photo_is_stored_upright(upload_photo, field_name):
     assert open_stored_image(field_name).size == (300, 400)
 
 
+def test_photo_with_a_mistyped_exif_tag_is_stored_upright(upload_photo):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Software] = "Camera"
+    # Renumbers Software (0x0131), a text, as XResolution (0x011A), which must be a rational.
+    exif_bytes = exif.tobytes().replace(b"\x01\x31", b"\x01\x1a")
+
+    upload_photo(encode_image(exif=exif_bytes))
+
+    assert open_stored_image("image").size == (300, 400)
+
+
 @pytest.mark.parametrize("field_name", ["image", "thumbnail"])
 def test_metadata_is_removed(upload_photo, field_name):
     exif = Image.Exif()

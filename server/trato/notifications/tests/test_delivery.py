@@ -1,12 +1,14 @@
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 from unittest import mock
 
 import pytest
+from django.db import connection
 from django.utils import timezone
 
 from dev.models import RecordedMessage
 from trato.accounts.tests.factories import UserFactory
-from trato.notifications import tasks
+from trato.notifications import delivery, tasks
 from trato.notifications.inbox import save_notification_settings
 from trato.notifications.models import Notification
 from trato.notifications.tests.factories import create_notification
@@ -67,15 +69,47 @@ def test_failed_send_is_scheduled_again(time_machine):
     time_machine.move_to("2026-06-01T12:00:00Z", tick=False)
     notification = create_notification(UserFactory())
 
-    with mock.patch.object(tasks, "send_message", side_effect=ConnectionRefusedError):
+    with mock.patch.object(delivery, "send_message", side_effect=ConnectionRefusedError):
         deliver_now(notification)
 
     assert notification.next_attempt_at == timezone.now() + timedelta(seconds=30)
 
 
+@pytest.mark.parametrize(
+    ("smtp_code", "previous_attempt_count", "is_retried"),
+    [(550, 8, True), (550, 9, False), (450, 9, True)],
+)
+def test_permanent_rejection_ends_at_the_tenth_attempt(
+    smtp_code, previous_attempt_count, is_retried
+):
+    notification = create_notification(UserFactory())
+    Notification.objects.update(attempt_count=previous_attempt_count)
+    error = SMTPRecipientsRefused({notification.user.email: (smtp_code, b"Mailbox unavailable")})
+
+    with mock.patch("trato.core.messaging.send_mail", side_effect=error):
+        deliver_now(notification)
+
+    assert (notification.next_attempt_at is not None) == is_retried
+
+
+@pytest.mark.django_db(transaction=True)
+def test_send_runs_outside_a_transaction():
+    with mock.patch.object(tasks.deliver_notification, "delay"):
+        notification = create_notification(UserFactory())
+    transaction_states = []
+
+    def record_transaction_state(**message):
+        transaction_states.append(connection.in_atomic_block)
+
+    with mock.patch.object(delivery, "send_message", record_transaction_state):
+        deliver_now(notification)
+
+    assert transaction_states == [False]
+
+
 @pytest.mark.parametrize(("attempt_count", "seconds"), [(1, 30), (3, 120), (8, 3600), (900, 3600)])
 def test_retry_delay_doubles_up_to_an_hour(attempt_count, seconds):
-    assert tasks.get_retry_delay(attempt_count) == timedelta(seconds=seconds)
+    assert delivery.get_retry_delay(attempt_count) == timedelta(seconds=seconds)
 
 
 def test_periodic_task_enqueues_an_undelivered_row():

@@ -85,6 +85,12 @@ def test_factors_explain_price(get_guide):
     }
 
 
+def test_suspicious_threshold_is_70_percent_of_the_balanced_price(get_guide):
+    create_references([60_000_000])
+
+    assert get_guide(km=0).json()["suspicious_below_price"] == 42_000_000
+
+
 def test_sources_are_listed_with_date(get_guide):
     create_references([60_000_000])
 
@@ -97,7 +103,12 @@ def test_sources_are_listed_with_date(get_guide):
 def test_only_exact_make_model_and_year_match(get_guide, query):
     create_references([60_000_000])
 
-    assert get_guide(**query).json() == {"sources": [], "factors": None, "prices": None}
+    assert get_guide(**query).json() == {
+        "sources": [],
+        "factors": None,
+        "prices": None,
+        "suspicious_below_price": None,
+    }
 
 
 @pytest.mark.parametrize(
