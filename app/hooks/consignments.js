@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import * as consignments from '../services/consignments';
 import { useApiMutation, usePagedQuery } from './api';
@@ -45,6 +45,11 @@ export function useDecideConsignment() {
   return useApiMutation(consignments.decideConsignment, CHANGED_RESOURCES);
 }
 
+/** Stays pending until the list is refetched, so that no second move starts from a stale index. */
 export function useMoveInShowroom() {
-  return useApiMutation(consignments.moveInShowroom, ['consignments']);
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (move) => consignments.moveInShowroom(move),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['consignments'] }),
+  });
 }

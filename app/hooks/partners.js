@@ -1,17 +1,26 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import * as partners from '../services/partners';
 import { useApiMutation, usePagedQuery } from './api';
 
+const OWN_APPLICATION_QUERY_KEY = ['partners', 'own-application'];
+
 export function useOwnPartnerApplication() {
   return useQuery({
-    queryKey: ['partners', 'own-application'],
+    queryKey: OWN_APPLICATION_QUERY_KEY,
     queryFn: partners.fetchOwnApplication,
   });
 }
 
 export function useSubmitPartnerApplication() {
-  return useApiMutation(partners.submitApplication, ['partners']);
+  const queryClient = useQueryClient();
+  return useApiMutation(
+    async (values) => {
+      const application = await partners.submitApplication(values);
+      queryClient.setQueryData(OWN_APPLICATION_QUERY_KEY, { application });
+    },
+    ['partners'],
+  );
 }
 
 export function usePartnerApplications(status) {

@@ -1,3 +1,5 @@
+import Gavel from 'lucide-react-native/icons/gavel';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import { formatPesos } from '../../domain/money';
@@ -33,7 +35,8 @@ export function DealerVehicleCard({ listing, onOffer }) {
       </Column>
       <Button
         isCompact
-        variant={firmOffer ? 'secondary' : 'primary'}
+        variant={firmOffer ? 'secondary' : 'outlined'}
+        icon={firmOffer ? Pencil : Gavel}
         label={t(firmOffer ? 'dealer.tab.revise' : 'dealer.tab.submit')}
         onPress={onOffer}
       />

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { listActiveFilterGroups } from '../../domain/exploreFilters';
 import { useDealerListings } from '../../hooks/dealerOffers';
-import { useListingSearch } from '../../hooks/listingSearch';
 import { ActiveFilterChips } from '../explore/ActiveFilterChips';
 import { FiltersSheet } from '../explore/FiltersSheet';
 import { SearchPill } from '../explore/SearchPill';
@@ -13,10 +12,9 @@ import { EmptyState, PagedList } from '../feedback';
 import { DealerVehicleCard } from './DealerVehicleCard';
 import { OfferSheet } from './OfferSheet';
 
-export function DealerVehicleList() {
+export function DealerVehicleList({ listingSearch }) {
   const { t } = useTranslation();
-  const { search, setSearch, filters, setFilters, params, isNarrowed, clearSearch } =
-    useListingSearch();
+  const { search, setSearch, filters, setFilters, params, isNarrowed, clearSearch } = listingSearch;
   const query = useDealerListings(params);
   const [isFiltering, setIsFiltering] = useState(false);
   const [selectedListing, setSelectedListing] = useState(null);

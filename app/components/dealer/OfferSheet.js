@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';
 import {
   calculateValidUntil,
@@ -22,6 +23,7 @@ import { VehicleRow } from '../listings/VehicleRow';
 export function OfferSheet({ listing, openOffer, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
+  const { notifications } = useDevice();
   const submitOffer = useSubmitDealerOffer();
   const { control, ...form } = useValidatedForm({
     schema: dealerOfferSchema,
@@ -33,6 +35,7 @@ export function OfferSheet({ listing, openOffer, onClose }) {
   const sendOffer = form.submitWith(async () => {
     await submitOffer.mutateAsync({ listingId: listing.id, amount, validUntil });
     toast.showSuccess(t('dealer.tab.sent'));
+    notifications.register();
     onClose();
   });
 
@@ -62,7 +65,7 @@ export function OfferSheet({ listing, openOffer, onClose }) {
         hint={t('dealer.validUntil', { date: formatDate(validUntil) })}
         options={VALIDITY_DAY_COUNTS.map((count) => ({
           value: count,
-          label: t('dealer.tab.dayCount', { count }),
+          label: String(count),
         }))}
       />
       <Button label={t('dealer.tab.send')} isLoading={form.isSubmitting} onPress={sendOffer} />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../i18n/dates';
-import { Card, Column, DetailRow, Divider, SectionHeader, Tag } from '../base';
 import { ContactRow } from '../account/ContactRow';
+import { Card, Column, DetailRow, Divider, SectionHeader, Tag } from '../base';
 
 /** Who a reporter, a seller or an applicant is, and how the operator reaches them. */
 export function AccountCard({ title, account }) {

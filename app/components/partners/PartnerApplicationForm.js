@@ -9,7 +9,7 @@ import { useValidatedForm } from '../../hooks/forms';
 import { useSubmitPartnerApplication } from '../../hooks/partners';
 import { Button, Notice, PageIntro } from '../base';
 import { CityField } from '../catalog/CatalogFields';
-import { OptionCardsField, TextField } from '../forms';
+import { DiscardChangesGuard, OptionCardsField, TextField } from '../forms';
 import { Screen } from '../navigation';
 
 const KIND_ICONS = { dealer: Store, lender: Landmark };
@@ -87,6 +87,7 @@ export function PartnerApplicationForm({ user, rejectedApplication }) {
         hint={t('moderation.apply.aboutHint')}
         multiline
       />
+      <DiscardChangesGuard hasChanges={form.formState.isDirty} />
     </Screen>
   );
 }

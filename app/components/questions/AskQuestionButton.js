@@ -2,6 +2,7 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '../../context/DeviceContext';
 import { useRequireMember } from '../../context/SignInContext';
 import { useToast } from '../../context/ToastContext';
 import { MAX_QUESTION_LENGTH } from '../../domain/questions';
@@ -12,6 +13,7 @@ import { MessageSheet } from '../forms/MessageSheet';
 export function AskQuestionButton({ listingId, variant }) {
   const { t } = useTranslation();
   const toast = useToast();
+  const { notifications } = useDevice();
   const requireMember = useRequireMember();
   const askQuestion = useAskQuestion();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -19,6 +21,7 @@ export function AskQuestionButton({ listingId, variant }) {
   async function sendQuestion(text) {
     await askQuestion.mutateAsync({ listingId, text });
     toast.showSuccess(t('deals.questions.sent'));
+    notifications.register();
   }
 
   return (

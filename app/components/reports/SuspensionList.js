@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import { useLiftSuspension, useSuspendedUsers } from '../../hooks/reports';
 import { formatDate } from '../../i18n/dates';
+import { ContactRow } from '../account/ContactRow';
 import { Button, Card, Notice } from '../base';
 import { ConfirmSheet, EmptyState, PagedList } from '../feedback';
-import { ContactRow } from '../account/ContactRow';
 
 export function SuspensionList({ header }) {
   const { t } = useTranslation();

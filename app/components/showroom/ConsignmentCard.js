@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatPesos } from '../../domain/money';
+import { ContactRow } from '../account/ContactRow';
 import { Card, DetailRow, Divider, Notice, PlateBadge, Row, Tag, Text } from '../base';
 import { VehicleLink } from '../listings/VehicleLink';
-import { ContactRow } from '../account/ContactRow';
 
 /** A consignment as the operator sees it, between its `header` and its actions. */
 export function ConsignmentCard({ consignment, header, children }) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '../base';
 
-/** A card's two `decisions`. The second is the main one. */
-export function ConsignmentDecisionButtons({ decisions, onSelect }) {
+/** A card's two `decisions`. With `isHighlighted` the second is the screen's main action. */
+export function ConsignmentDecisionButtons({ decisions, isHighlighted = false, onSelect }) {
   const { t } = useTranslation();
   return (
     <Row gap="sm" align="stretch">
@@ -12,7 +12,7 @@ export function ConsignmentDecisionButtons({ decisions, onSelect }) {
           key={decision}
           isCompact
           flex={1}
-          variant={index === 0 ? 'secondary' : 'primary'}
+          variant={isHighlighted && index === 1 ? 'primary' : 'secondary'}
           label={t(`dealer.operator.decisions.${decision}.action`)}
           onPress={() => onSelect(decision)}
         />

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../design-system/tokens';
 import { formatTimeAgo } from '../../i18n/dates';
+import { ContactRow } from '../account/ContactRow';
 import { Caption, Card, Column, Divider, Text } from '../base';
 import { VehicleLink } from '../listings/VehicleLink';
-import { ContactRow } from '../account/ContactRow';
 
 /** The operator's rows also have `author`. `children` stand where the answer is still missing. */
 export function InquiryCard({ inquiry, children }) {

@@ -8,8 +8,8 @@ import { useToast } from '../../context/ToastContext';
 import { formatPesos } from '../../domain/money';
 import { useCreateInquiry } from '../../hooks/inquiries';
 import { Button } from '../base';
-import { VehicleRow } from '../listings/VehicleRow';
 import { MessageSheet } from '../forms/MessageSheet';
+import { VehicleRow } from '../listings/VehicleRow';
 
 /** Replaces Bid on a showroom vehicle. Its message goes to the operator. */
 export function ShowroomContactButton({ listing, ...buttonProps }) {

@@ -5,10 +5,10 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, PageIntro } from '../../components/base';
-import { OwnVehicleRow } from '../../components/listings/OwnVehicleRow';
 import { ReceivedOfferList } from '../../components/dealer/ReceivedOfferList';
 import { StepList } from '../../components/dealer/StepList';
 import { QueryView } from '../../components/feedback';
+import { OwnVehicleRow } from '../../components/listings/OwnVehicleRow';
 import { Screen } from '../../components/navigation';
 import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';

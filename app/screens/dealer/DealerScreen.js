@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { NotificationBell } from '../../components/account/NotificationBell';
 import { DealerVehicleList } from '../../components/dealer/DealerVehicleList';
 import { FirmOfferList } from '../../components/dealer/FirmOfferList';
-import { SectionChips } from '../../components/navigation/SectionChips';
 import { Screen, TabHeader } from '../../components/navigation';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { spacing } from '../../design-system/tokens';
+import { useListingSearch } from '../../hooks/listingSearch';
 
 export function DealerScreen() {
   const { t } = useTranslation();
   const [section, setSection] = useState('vehicles');
+  const listingSearch = useListingSearch();
   return (
     <Screen
       isScrollable={false}
@@ -25,7 +27,7 @@ export function DealerScreen() {
         />
       </View>
       {section === 'vehicles' ? (
-        <DealerVehicleList />
+        <DealerVehicleList listingSearch={listingSearch} />
       ) : (
         <FirmOfferList
           key={section}

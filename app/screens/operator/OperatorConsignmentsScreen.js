@@ -1,15 +1,16 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Caption, IconButton } from '../../components/base';
-import { SectionChips } from '../../components/navigation/SectionChips';
+import { Button, Caption } from '../../components/base';
 import { EmptyState, PagedList } from '../../components/feedback';
 import { Header, Screen } from '../../components/navigation';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { ConsignmentCard } from '../../components/showroom/ConsignmentCard';
 import { ConsignmentDecisionButtons } from '../../components/showroom/ConsignmentDecisionButtons';
 import { ConsignmentDecisionSheet } from '../../components/showroom/ConsignmentDecisionSheet';
+import { spacing } from '../../design-system/tokens';
 import { useOperatorConsignments } from '../../hooks/consignments';
 import { formatTimeAgo } from '../../i18n/dates';
 
@@ -20,9 +21,11 @@ export function OperatorConsignmentsScreen({ navigation }) {
   const query = useOperatorConsignments(status);
   const isQueue = status === 'requested';
   const showroomButton = (
-    <IconButton
-      icon={Sparkles}
-      label={t('dealer.operator.showroomTitle')}
+    <Button
+      variant="link"
+      isCompact
+      style={styles.showroomButton}
+      label={t('dealer.showroom.title')}
       onPress={() => navigation.navigate('OperatorShowroom', undefined, { pop: true })}
     />
   );
@@ -41,14 +44,21 @@ export function OperatorConsignmentsScreen({ navigation }) {
             onSelect={setStatus}
           />
         }
-        renderItem={({ item: consignment }) => (
+        renderItem={({ item: consignment, index }) => (
           <ConsignmentCard
             consignment={consignment}
-            header={<Caption>{formatTimeAgo(consignment.created_at)}</Caption>}
+            header={
+              <Caption>
+                {t('dealer.operator.requestedAt', {
+                  timeAgo: formatTimeAgo(consignment.created_at),
+                })}
+              </Caption>
+            }
           >
             {isQueue && (
               <ConsignmentDecisionButtons
                 decisions={['reject', 'approve']}
+                isHighlighted={index === 0}
                 onSelect={(decision) => setSelection({ consignment, decision })}
               />
             )}
@@ -66,3 +76,5 @@ export function OperatorConsignmentsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ showroomButton: { marginRight: spacing.md } });

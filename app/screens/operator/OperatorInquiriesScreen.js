@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../components/base';
-import { SectionChips } from '../../components/navigation/SectionChips';
 import { EmptyState, PagedList } from '../../components/feedback';
-import { Screen } from '../../components/navigation';
-import { InquiryCard } from '../../components/showroom/InquiryCard';
 import { MessageSheet } from '../../components/forms/MessageSheet';
+import { Screen } from '../../components/navigation';
+import { SectionChips } from '../../components/navigation/SectionChips';
+import { InquiryCard } from '../../components/showroom/InquiryCard';
 import { useToast } from '../../context/ToastContext';
 import { useAnswerInquiry, useOperatorInquiries } from '../../hooks/inquiries';
 
@@ -39,10 +39,11 @@ export function OperatorInquiriesScreen() {
             onSelect={setSection}
           />
         }
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <InquiryCard inquiry={item}>
             <Button
               isCompact
+              variant={index === 0 ? 'primary' : 'secondary'}
               label={t('dealer.operator.answer')}
               onPress={() => setSelectedInquiry(item)}
             />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionChips } from '../../components/navigation/SectionChips';
 import { Screen } from '../../components/navigation';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { PartnerApplicationList } from '../../components/partners/PartnerApplicationList';
 import { PartnerList } from '../../components/partners/PartnerList';
 

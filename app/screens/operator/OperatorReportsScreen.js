@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionChips } from '../../components/navigation/SectionChips';
 import { Screen } from '../../components/navigation';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { ReportList } from '../../components/reports/ReportList';
 import { SuspensionList } from '../../components/reports/SuspensionList';
 

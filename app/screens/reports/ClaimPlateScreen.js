@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListGroup, ListRow, PageIntro, PlateBadge, Row } from '../../components/base';
-import { TextField } from '../../components/forms';
+import { DiscardChangesGuard, TextField } from '../../components/forms';
 import { Screen } from '../../components/navigation';
 import { ReportReceipt } from '../../components/reports/ReportReceipt';
 import { plateClaimSchema } from '../../domain/reports';
@@ -63,6 +63,7 @@ export function ClaimPlateScreen({ route }) {
           subtitle={t('moderation.claim.privacyMessage')}
         />
       </ListGroup>
+      <DiscardChangesGuard hasChanges={form.formState.isDirty} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, PageIntro } from '../../components/base';
-import { OptionCardsField, TextField } from '../../components/forms';
+import { DiscardChangesGuard, OptionCardsField, TextField } from '../../components/forms';
 import { Screen } from '../../components/navigation';
 import { REPORT_CATEGORY_ICONS } from '../../components/reports/categoryIcons';
 import { ReportReceipt } from '../../components/reports/ReportReceipt';
@@ -18,7 +18,8 @@ export function ReportListingScreen({ route }) {
     schema: reportSchema,
     defaultValues: { category: null, details: '' },
   });
-  const areDetailsRequired = useWatch({ control, name: 'category' }) === 'other';
+  const [selectedCategory, details] = useWatch({ control, name: ['category', 'details'] });
+  const areDetailsRequired = selectedCategory === 'other';
   const sendReport = form.submitWith((report) => submission.mutateAsync({ listingId, ...report }));
 
   if (submission.isSuccess) {
@@ -59,6 +60,7 @@ export function ReportListingScreen({ route }) {
         label={t(`moderation.report.${areDetailsRequired ? 'details' : 'optionalDetails'}`)}
         multiline
       />
+      <DiscardChangesGuard hasChanges={details !== ''} />
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, PageIntro } from '../../components/base';
-import { OwnVehicleRow } from '../../components/listings/OwnVehicleRow';
 import { QueryView } from '../../components/feedback';
+import { OwnVehicleRow } from '../../components/listings/OwnVehicleRow';
 import { Screen } from '../../components/navigation';
 import { CancelConsignmentButton } from '../../components/showroom/CancelConsignmentButton';
 import { ConsignmentIntro } from '../../components/showroom/ConsignmentIntro';

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ShowroomContactButton } from '../../../app/components/showroom/ShowroomContactButton';
 import { OperatorConsignmentsScreen } from '../../../app/screens/operator/OperatorConsignmentsScreen';
@@ -56,6 +56,8 @@ describe('Consignment', () => {
 });
 
 describe('Showroom', () => {
+  afterEach(() => jest.useRealTimers());
+
   function ContactScreen() {
     return <ShowroomContactButton listing={createVehicle()} />;
   }
@@ -67,6 +69,18 @@ describe('Showroom', () => {
     await pressButton(/Nissan Kicks 2021/);
 
     expect(navigate).toHaveBeenCalledWith('ListingDetail', { listingId: 'listing-1' });
+  });
+
+  test('a vehicle that was approved meanwhile appears after 30 seconds', async () => {
+    jest.useFakeTimers();
+    server.onGet('/showroom').reply(200, createPage([]));
+    await renderScreen(ShowroomScreen);
+    await screen.findByText('Estamos armando la vitrina');
+    server.onGet('/showroom').reply(200, createPage([{ id: '1', listing: createVehicle() }]));
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(await screen.findByText(/Nissan Kicks/)).toBeVisible();
   });
 
   test('Contact asks a guest to sign in', async () => {
@@ -108,6 +122,30 @@ describe('Operator', () => {
 
     expect(await screen.findByText('Completa este dato.')).toBeVisible();
     expect(server.history.post).toEqual([]);
+  });
+
+  test('a dismissed reason returns with its sheet', async () => {
+    await renderAsOperator(OperatorConsignmentsScreen);
+    await pressButton('Rechazar');
+    fireEvent.changeText(await screen.findByLabelText('Motivo'), 'Falta el SOAT.');
+
+    await pressButton('Cerrar');
+    await pressButton('Rechazar');
+
+    expect(await screen.findByLabelText('Motivo')).toHaveDisplayValue('Falta el SOAT.');
+  });
+
+  test("a dismissed reason stays out of another request's sheet", async () => {
+    const consignments = [createConsignment(), createConsignment({ id: 'consignment-2' })];
+    await renderAsOperator(OperatorConsignmentsScreen, consignments);
+    const [firstButton, secondButton] = await screen.findAllByRole('button', { name: 'Rechazar' });
+    fireEvent.press(firstButton);
+    fireEvent.changeText(await screen.findByLabelText('Motivo'), 'Falta el SOAT.');
+
+    await pressButton('Cerrar');
+    fireEvent.press(secondButton);
+
+    expect(await screen.findByLabelText('Motivo')).toHaveDisplayValue('');
   });
 
   test('closing a sale sends its price', async () => {

@@ -57,6 +57,18 @@ describe('Dealer Offers', () => {
     expect(await screen.findByText(/no puede recibir ofertas de concesionarios/)).toBeTruthy();
   });
 
+  test('an opt-in shows before the refetch answers', async () => {
+    await renderOffers({ is_enabled: false, offers: [] });
+    await screen.findByText('Recibir ofertas');
+    const optIn = { listing: createVehicle(), is_enabled: true, is_eligible: true };
+    server.onPut(OPT_IN_URL).reply(200, optIn);
+    server.onGet(OPT_IN_URL).reply(() => new Promise(() => {}));
+
+    await pressButton('Recibir ofertas');
+
+    expect(await screen.findByText('Esperando ofertas')).toBeVisible();
+  });
+
   test('a confirmed choice opens the introduction', async () => {
     server.onPost('/dealer-offers/offer-1/choose').reply(200, { id: 'introduction-1' });
     const { navigate } = await renderOffers();
@@ -137,6 +149,17 @@ describe('Dealer tab', () => {
 
     await screen.findByText(/Sin conexión\. Inténtalo/);
     expect(screen.getByLabelText('Valor de la oferta')).toHaveDisplayValue('$ 36.000.000');
+  });
+
+  test('the search is kept across sections', async () => {
+    server.onGet('/dealer/offers').reply(200, createPage([]));
+    await renderDealerTab();
+    fireEvent.changeText(screen.getByLabelText('Buscar'), 'kicks');
+    fireEvent.press(screen.getByRole('radio', { name: 'Ganadas' }));
+
+    await pressButton('Ver vehículos');
+
+    expect(await screen.findByLabelText('Buscar')).toHaveDisplayValue('kicks');
   });
 
   test("a colleague's won offer has no introduction button", async () => {

@@ -72,6 +72,20 @@ test('closing the sheet keeps the typed text', async () => {
   expect(screen.getByLabelText('Tu pregunta')).toHaveDisplayValue('¿Tiene');
 });
 
+test('a sent question does not return as a draft', async () => {
+  server.onPost(PATH).reply(201, {});
+  await renderQuestions();
+  await typeQuestion('¿Tiene dos llaves?');
+  await pressButton('Cerrar');
+  await pressButton('Hacer una pregunta');
+  await pressButton('Enviar pregunta');
+  await screen.findByText(/^Enviamos tu pregunta/);
+
+  await pressButton('Hacer una pregunta');
+
+  expect(screen.getByLabelText('Tu pregunta')).toHaveDisplayValue('');
+});
+
 test('the seller publishes an answer', async () => {
   server.onPut('/questions/1/answer').reply(200, {});
   await renderQuestions({ questions: [createQuestion('1')], listingFields: { is_owner: true } });

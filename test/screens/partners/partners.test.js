@@ -15,7 +15,7 @@ describe('the applicant', () => {
 
   function renderApplication(application, user = createUser()) {
     server.onGet(path).reply(200, { application });
-    return renderScreen(PartnerApplicationScreen, { user });
+    return renderScreen(PartnerApplicationScreen, { user, isPushed: true });
   }
 
   test('sends the form with the NIT in digits', async () => {
@@ -37,6 +37,15 @@ describe('the applicant', () => {
         message: '',
       },
     ]);
+  });
+
+  test('is asked before leaving a typed form', async () => {
+    await renderApplication(null);
+    fireEvent.changeText(await screen.findByLabelText('Nombre de la empresa'), 'Banco Ceiba');
+
+    await pressButton('Atrás');
+
+    expect(await screen.findByRole('button', { name: 'Seguir editando' })).toBeOnTheScreen();
   });
 
   test('sees a pending application instead of the form', async () => {

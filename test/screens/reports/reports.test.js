@@ -60,6 +60,19 @@ test('a plate claim sends the plate of the route', async () => {
   ]);
 });
 
+test.each([
+  ['report', ReportListingScreen, 'Detalles (opcional)'],
+  ['plate claim', ClaimPlateScreen, 'Cuéntanos tu caso'],
+])('leaving a typed %s asks first', async (_, Screen, fieldLabel) => {
+  const params = { listingId: 'listing-1', plate: 'DRY208' };
+  await renderScreen(Screen, { user: createUser(), params, isPushed: true });
+  fireEvent.changeText(await screen.findByLabelText(fieldLabel), 'Es mía.');
+
+  await pressButton('Atrás');
+
+  expect(await screen.findByRole('button', { name: 'Seguir editando' })).toBeOnTheScreen();
+});
+
 describe('deciding a report', () => {
   const path = '/operator/reports/report-1';
 
