@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../design-system/tokens';
 import { formatPesos } from '../../domain/money';
 import { formatPercent } from '../../domain/numbers';
 import { formatTimeAgo } from '../../i18n/dates';
@@ -18,11 +20,11 @@ export function InboxBidCard({ bid, askingPrice, onAccept, onDecline }) {
       <Row>
         <Avatar />
         <Column flex={1}>
-          <Row gap={null} justify="space-between" wrap>
+          <Row gap={null} justify="space-between" wrap style={styles.line}>
             <Text variant="bodyStrong">{bidderName}</Text>
             <Text variant="subheading">{formatPesos(bid.amount)}</Text>
           </Row>
-          <Row gap={null} justify="space-between" wrap>
+          <Row gap={null} justify="space-between" wrap style={styles.line}>
             <Caption>{formatTimeAgo(bid.created_at)}</Caption>
             <BidStatus bid={bid} askingPrice={askingPrice} />
           </Row>
@@ -72,3 +74,5 @@ function BidStatus({ bid, askingPrice }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ line: { columnGap: spacing.sm } });

@@ -4,13 +4,10 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useToast } from '../../context/ToastContext';
 import { spacing } from '../../design-system/tokens';
 import { formatPhone } from '../../domain/identity';
 import { listPartyRoles } from '../../domain/introductions';
-import { useSetIdNumberSharing } from '../../hooks/introductions';
 import { Avatar, Caption, Column, Icon, ListGroup, Row, Text } from '../base';
-import { SwitchRow } from '../forms';
 import { ContactButtons } from './ContactButtons';
 
 export function PartiesCard({ introduction }) {
@@ -19,7 +16,6 @@ export function PartiesCard({ introduction }) {
       {listPartyRoles(introduction).map((role) => (
         <Party key={role} introduction={introduction} role={role} />
       ))}
-      {introduction.role !== 'operator' && <IdNumberSharingRow introduction={introduction} />}
     </ListGroup>
   );
 }
@@ -78,22 +74,6 @@ function ContactDetails({ party }) {
         </Row>
       ))}
     </Column>
-  );
-}
-
-function IdNumberSharingRow({ introduction }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const sharing = useSetIdNumberSharing(introduction.id);
-  const isShared = introduction[introduction.role].shares_id_number;
-  return (
-    <SwitchRow
-      title={t('deals.introduction.shareId')}
-      subtitle={t('deals.introduction.shareIdHint')}
-      value={sharing.isPending ? sharing.variables : isShared}
-      isDisabled={sharing.isPending}
-      onChange={(value) => sharing.mutate(value, { onError: toast.showError })}
-    />
   );
 }
 

@@ -8,6 +8,7 @@ import { ClosingChecklist } from '../../components/introductions/ClosingChecklis
 import { ContactPrompt } from '../../components/introductions/ContactPrompt';
 import { FailureActions } from '../../components/introductions/FailureActions';
 import { FailureDetails } from '../../components/introductions/FailureDetails';
+import { IdNumberSharing } from '../../components/introductions/IdNumberSharing';
 import { IntroductionHero } from '../../components/introductions/IntroductionHero';
 import { IntroductionSkeleton } from '../../components/introductions/IntroductionSkeleton';
 import { OutcomeActions } from '../../components/introductions/OutcomeActions';
@@ -49,6 +50,7 @@ function IntroductionContent({ introduction }) {
           <PartiesCard introduction={introduction} />
           {introduction.status === 'pending' && <ContactPrompt introduction={introduction} />}
           <ClosingChecklist introduction={introduction} />
+          {introduction.role !== 'operator' && <IdNumberSharing introduction={introduction} />}
           {isIntroductionOpen(introduction) && <OutcomeActions introduction={introduction} />}
         </>
       )}
