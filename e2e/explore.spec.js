@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { callApi, createListing, createSession, placeBid } from './support/api';
 import { getButton, getInput, getSheet, getText, openApp, pickOption } from './support/app';
 import { findListingCard, getCard } from './support/explore';
+import { stallRequests } from './support/screenshots';
 
 async function publishListing(fields) {
   return createListing(await createSession(), fields);
@@ -78,6 +79,17 @@ test("another buyer's bid appears without a reload", async ({ page }) => {
   await placeBid(await createSession(), listing, 31_200_000);
 
   await expect(getText(page, '31.200.000')).toBeVisible();
+});
+
+test("a card's title stays on screen while its detail loads", async ({ page }) => {
+  await publishListing({ make: 'Renault', model: 'Twingo', year: 2001 });
+  await openApp(page);
+  await getInput(page, 'Buscar').fill('twingo 2001');
+  await stallRequests(page, /\/listings\/[\w-]+$/);
+
+  await getCard(page, 'Renault Twingo 2001').first().click();
+
+  await expect(page.getByRole('heading', { name: 'Renault Twingo 2001' })).toBeVisible();
 });
 
 test('filters keep only the matching listings', async ({ page }) => {

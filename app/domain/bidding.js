@@ -4,7 +4,7 @@ import { formatPesos } from './money';
 import { createMessage, createMoneySchema } from './schemas';
 
 const RAISE_AMOUNTS = { smallRaise: 200_000, mediumRaise: 500_000, largeRaise: 1_000_000 };
-const ASKING_PRICE_SHARES = { tenPercentLess: 0.9, fivePercentLess: 0.95 };
+const ASKING_PRICE_RATIOS = { tenPercentLess: 0.9, fivePercentLess: 0.95 };
 const SUGGESTION_STEP = 100_000;
 
 /** Returns why `listing` takes no bid now, or null when it does. */
@@ -45,9 +45,9 @@ function listRaises(topBidAmount) {
 }
 
 function listOpeningBids(askingPrice) {
-  const discounts = Object.entries(ASKING_PRICE_SHARES).map(([name, share]) => ({
+  const discounts = Object.entries(ASKING_PRICE_RATIOS).map(([name, ratio]) => ({
     name,
-    amount: Math.round((askingPrice * share) / SUGGESTION_STEP) * SUGGESTION_STEP,
+    amount: Math.round((askingPrice * ratio) / SUGGESTION_STEP) * SUGGESTION_STEP,
   }));
   return [...discounts, { name: 'askingPrice', amount: askingPrice }];
 }

@@ -31,7 +31,7 @@ const STEP_FIELD_NAMES = {
 export const STEPS = Object.keys(STEP_FIELD_NAMES);
 
 /** The fields that are the same in the form, the request and the response. */
-const PLAIN_FIELD_NAMES = [
+const UNCONVERTED_FIELD_NAMES = [
   'plate',
   'km',
   'owner_count',
@@ -119,7 +119,7 @@ export function findStepOfField(attr) {
 
 export function toFormValues(listing) {
   return {
-    ...pick(listing, PLAIN_FIELD_NAMES),
+    ...pick(listing, UNCONVERTED_FIELD_NAMES),
     make: { id: listing.make_id, name: listing.make_name },
     model: { id: listing.model_id, name: listing.model_name, vehicle_type: listing.vehicle_type },
     year: toYearOption(listing.year),
@@ -136,7 +136,7 @@ export function toFormValues(listing) {
 export function toListingBody(values, listing) {
   const isPriceUnchanged = values.asking_price === listing?.asking_price;
   return {
-    ...pick(values, PLAIN_FIELD_NAMES),
+    ...pick(values, UNCONVERTED_FIELD_NAMES),
     model_id: values.model.id,
     year: values.year.id,
     city_id: values.city.id,

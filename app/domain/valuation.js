@@ -10,7 +10,7 @@ const SUSPICIOUS_PRICE_RATIO = 0.7;
 export const MAX_HISTORY_COUNT = 99;
 export const PRICE_BANDS = ['fast', 'balanced', 'patient'];
 
-/** The facts from which the server prices a vehicle. */
+/** The fields from which the server prices a vehicle. */
 export const valuationSchema = z.object({
   make: optionSchema,
   model: optionSchema,

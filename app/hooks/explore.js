@@ -1,11 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 
 import { useLiveListings } from '../context/LiveContext';
-import { useToast } from '../context/ToastContext';
-import { formatPesos } from '../domain/money';
 import { fetchListingDetail, fetchListings } from '../services/explore';
 import { usePagedQuery } from './api';
 
@@ -28,6 +24,15 @@ export function useListingDetail(listingId) {
   });
 }
 
+/** Returns the listing's card from any loaded Explore page, or undefined. */
+export function useCachedListingCard(listingId) {
+  return useQueryClient()
+    .getQueriesData({ queryKey: ['listings', 'explore'] })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.results)
+    .find((card) => card.id === listingId);
+}
+
 /**
  * Watches the block of `listings` in view and the block on each side, so that the subscription
  * changes once a block and not at every scrolled card. Returns the list's `onViewableItemsChanged`.
@@ -40,13 +45,4 @@ export function useLiveListingWindow(listings = []) {
   return useCallback(({ viewableItems }) => {
     setBlockIndex(Math.floor((viewableItems[0]?.index ?? 0) / LIVE_BLOCK_SIZE));
   }, []);
-}
-
-export function useShareListing() {
-  const { t } = useTranslation();
-  const toast = useToast();
-  return ({ title, asking_price: price, share_url: url }) => {
-    const message = t('explore.detail.shareMessage', { title, price: formatPesos(price), url });
-    return Share.share({ message }).catch(() => toast.showError(t('explore.detail.shareFailed')));
-  };
 }

@@ -10,8 +10,8 @@ import {
   toListingBody,
 } from '../domain/listingForm';
 import { useValidatedForm } from './forms';
-import { usePhotoUploads } from './listingPhotos';
 import { usePlateAvailability, useSaveListing } from './myListings';
+import { usePhotoUploads } from './photoUploads';
 import { usePriceGuide } from './priceGuide';
 
 /** The state of the vehicle form. Only the current step is validated. `listing` is the edited one. */

@@ -8,6 +8,16 @@ const EXPLORE_URL = /\/listings(\?|$)/;
 const DETAIL_URL = /\/listings\/[\w-]+$/;
 const UNKNOWN_ID = '00000000-0000-0000-0000-000000000000';
 const EMPTY_PAGE = { next: null, results: [] };
+const LUXURY_LISTING_FIELDS = {
+  title: 'Mercedes-Benz Clase GLE Coupé 2026',
+  city_name: 'San José del Guaviare',
+  asking_price: 1_500_000_000,
+  top_bid_amount: 1_380_000_000,
+  min_bid_amount: 1_380_100_001,
+  max_bid_amount: 2_250_000_000,
+  guide_prices: { fast: 1_288_000_000, balanced: 1_400_000_000, patient: 1_484_000_000 },
+  price_rating: 'high',
+};
 
 async function fetchSeededDetail() {
   const card = await findListingCard(
@@ -40,10 +50,11 @@ test('explore', async ({ page, capture }) => {
   await capture('explore-list-filtered');
 
   await getInput(page, 'Buscar').fill('ferrari');
-  await expect(getText(page, 'No encontramos vehículos así')).toBeVisible();
+  await expect(getText(page, 'Sin resultados')).toBeVisible();
   await capture('explore-list-no-results');
-  await getButton(page, 'Ver todos los vehículos').click();
+  await page.reload();
   await expect(getText(page, 'Un trato con menos riesgo')).toBeVisible();
+  await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   await capture('explore-list-offline');
 });
@@ -99,10 +110,30 @@ test('listing detail and bid', async ({ page, capture }) => {
   await getButton(page, 'Cerrar').click();
   await page.context().setOffline(false);
 
+  await getText(page, /^La guía lo estima/).scrollIntoViewIfNeeded();
+  await capture('explore-detail-price-rating');
   await getButton(page, 'Abrir el RUNT').scrollIntoViewIfNeeded();
   await capture('explore-detail-papers');
   await getButton(page, 'Reportar publicación').scrollIntoViewIfNeeded();
   await capture('explore-detail-end');
+});
+
+test('long name and ten-digit price', async ({ page, capture }) => {
+  const listing = { ...(await fetchSeededDetail()), ...LUXURY_LISTING_FIELDS };
+  await answerRequests(page, EXPLORE_URL, { next: null, results: [listing] });
+  await stallRequests(page, DETAIL_URL);
+  await openApp(page, { session: await createSession(), language: 'en' });
+  await expect(getCard(page, listing.title)).toBeVisible();
+  await capture('explore-list-long');
+  await getCard(page, listing.title).click();
+  await capture('explore-detail-loading-from-card');
+
+  await answerRequests(page, DETAIL_URL, listing);
+  await page.reload();
+  await expect(getButton(page, 'Bid')).toBeVisible();
+  await capture('explore-detail-long');
+  await getButton(page, 'Bid').click();
+  await capture('explore-bid-long');
 });
 
 test('listing detail variants', async ({ page, capture }) => {
@@ -119,12 +150,9 @@ test('listing detail variants', async ({ page, capture }) => {
     showroom: { is_in_showroom: true },
     sold: { status: 'sold' },
     'limit-reached': {
-      title: 'Mercedes-Benz Clase GLE Coupé 2026',
-      asking_price: 1_500_000_000,
+      ...LUXURY_LISTING_FIELDS,
       top_bid_amount: 2_250_000_000,
       min_bid_amount: 2_250_100_001,
-      max_bid_amount: 2_250_000_000,
-      price_rating: 'high',
     },
   };
   for (const [name, changes] of Object.entries(variants)) {

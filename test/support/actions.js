@@ -3,3 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
+
+export async function pressText(text) {
+  fireEvent.press(await screen.findByText(text));
+}

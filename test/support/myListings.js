@@ -1,5 +1,17 @@
 import { useImperativeHandle, useEffect } from 'react';
 
+export const PRICE_GUIDE = {
+  sources: [{ source: 'Fasecolda', median_price: 80_000_000, updated_at: '2026-05-01' }],
+  factors: {
+    median_price: 80_000_000,
+    owner_factor: 1,
+    accident_factor: 1,
+    km_factor: 0.97,
+    excess_km: 30_000,
+  },
+  prices: { fast: 71_400_000, balanced: 77_600_000, patient: 82_300_000 },
+};
+
 /** A response of GET /me/listings/:id, which also has every field of a row of GET /me/listings. */
 export function createOwnListing(fields = {}) {
   return {

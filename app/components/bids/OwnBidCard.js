@@ -1,22 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
 import { getBidBlocker } from '../../domain/bidding';
 import { formatPesos } from '../../domain/money';
 import { formatTimeAgo } from '../../i18n/dates';
-import {
-  Button,
-  Caption,
-  Card,
-  Column,
-  DetailRow,
-  Divider,
-  Icon,
-  Row,
-  Tag,
-  Touchable,
-} from '../base';
+import { Button, Caption, Card, Column, DetailRow, Divider, Row, Tag, Touchable } from '../base';
 import { VehicleRow } from '../listings/VehicleRow';
 
 const STATUS_TONES = {
@@ -40,12 +28,7 @@ export function OwnBidCard({ bid, onBidAgain, onWithdraw }) {
   return (
     <Card>
       <Touchable onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}>
-        <VehicleRow
-          isLarge
-          vehicle={listing}
-          subtitle={formatTimeAgo(bid.created_at)}
-          trailing={<Icon icon={ChevronRight} color="secondaryText" />}
-        >
+        <VehicleRow isLarge vehicle={listing} subtitle={formatTimeAgo(bid.created_at)}>
           <Tag tone={STATUS_TONES[status]} label={t(`explore.myBids.statuses.${status}`)} />
         </VehicleRow>
       </Touchable>

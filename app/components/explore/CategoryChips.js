@@ -1,30 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import CarFront from 'lucide-react-native/icons/car-front';
-import Motorbike from 'lucide-react-native/icons/motorbike';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../base';
-
-const CATEGORIES = [
-  { name: 'all', vehicleType: undefined },
-  { name: 'car', vehicleType: 'car', icon: CarFront },
-  { name: 'motorcycle', vehicleType: 'motorcycle', icon: Motorbike },
-];
+import { VEHICLE_TYPE_ICONS } from '../listings/vehicleTypeIcons';
 
 export function CategoryChips({ vehicleType, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <ChipRow>
-      {CATEGORIES.map((category) => (
+      <Chip
+        label={t('explore.categories.all')}
+        isSelected={vehicleType === undefined}
+        onPress={() => onChange(undefined)}
+      />
+      {Object.entries(VEHICLE_TYPE_ICONS).map(([type, icon]) => (
         <Chip
-          key={category.name}
-          icon={category.icon}
-          label={t(`explore.categories.${category.name}`)}
-          isSelected={category.vehicleType === vehicleType}
-          onPress={() => onChange(category.vehicleType)}
+          key={type}
+          icon={icon}
+          label={t(`explore.categories.${type}`)}
+          isSelected={type === vehicleType}
+          onPress={() => onChange(type)}
         />
       ))}
       <Chip

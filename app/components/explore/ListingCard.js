@@ -18,7 +18,7 @@ export const ListingCard = memo(function ListingCard({ listing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isActive = listing.status === 'active';
-  const facts = [
+  const details = [
     formatKm(listing.km),
     t(`common.transmissions.${listing.transmission}`),
     listing.city_name,
@@ -38,7 +38,7 @@ export const ListingCard = memo(function ListingCard({ listing }) {
             </Text>
             <Text variant="subheading">{formatPesos(listing.asking_price)}</Text>
           </Row>
-          <Caption>{facts.join(' · ')}</Caption>
+          <Caption>{details.join(' · ')}</Caption>
           {isActive && <BidLine listing={listing} />}
         </Column>
         <Row gap="sm" wrap style={styles.tags}>
@@ -78,7 +78,7 @@ function BidLine({ listing }) {
       {hasBids ? (
         <Caption flex={1}>
           <Text variant="captionStrong">{formatPesos(listing.top_bid_amount)}</Text>{' '}
-          {t('explore.topBid', { count: listing.bid_count }).toLowerCase()}
+          {t('explore.topBidSuffix', { count: listing.bid_count })}
         </Caption>
       ) : (
         <Caption flex={1}>{t('explore.noBids')}</Caption>

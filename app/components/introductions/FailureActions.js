@@ -7,7 +7,7 @@ import { canReopenListing } from '../../domain/introductions';
 import { useReopenListing } from '../../hooks/introductions';
 import { openRoute } from '../../navigation/openRoute';
 import { Button } from '../base';
-import { DeleteListingSheet } from '../sell/ListingActions';
+import { DeleteListingSheet } from '../sell/DeleteListingSheet';
 
 export function FailureActions({ introduction }) {
   const { t } = useTranslation();

@@ -3,21 +3,23 @@ import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useRequireMember } from '../../context/SignInContext';
-import { colors, radii, spacing } from '../../design-system/tokens';
+import { radii } from '../../design-system/tokens';
 import { useRefreshControl } from '../../hooks/refreshControl';
 import { Button, Column, Notice, SectionHeader, Text } from '../base';
 import { InstalmentEstimate } from '../credit/InstalmentEstimate';
-import { CacheAge, Skeleton, SkeletonGroup } from '../feedback';
+import { CacheAge } from '../feedback';
 import { QuestionsSection } from '../questions/QuestionsSection';
+import { ListingBody } from './ListingBody';
 import { ListingGallery, useGallerySize } from './ListingGallery';
 import { ListingSummary } from './ListingSummary';
 import { ListingToolbar, TOOLBAR_HEIGHT } from './ListingToolbar';
+import { LowPriceWarning } from './LowPriceWarning';
 import { OwnBidNotice } from './OwnBidNotice';
 import { PapersSection } from './PapersSection';
-import { LowPriceWarning, PriceRatingCard } from './PriceRatingCard';
+import { PriceRatingCard } from './PriceRatingCard';
 import { SpecsCard } from './SpecsCard';
 
 /** `query` is a loaded `useListingDetail`. */
@@ -48,11 +50,13 @@ export function ListingContent({ query }) {
         keyboardShouldPersistTaps="handled"
       >
         <ListingGallery listing={listing} />
-        <Column gap="lg" style={styles.body}>
+        <ListingBody>
           <CacheAge query={query} />
-          <Column gap="xs">
+          <Column gap="sm">
             <ListingSummary listing={listing} />
-            {listing.status === 'active' && <InstalmentEstimate price={listing.asking_price} />}
+            {listing.status === 'active' && !isSuspicious && (
+              <InstalmentEstimate price={listing.asking_price} />
+            )}
           </Column>
           {isSuspicious && <LowPriceWarning listing={listing} />}
           <OwnBidNotice listing={listing} />
@@ -82,36 +86,9 @@ export function ListingContent({ query }) {
               />
             </Column>
           )}
-        </Column>
+        </ListingBody>
       </ScrollView>
       <ListingToolbar listing={listing} isOpaque={isGalleryHidden} />
     </>
   );
 }
-
-export function ListingContentSkeleton() {
-  const { height } = useGallerySize();
-  return (
-    <SkeletonGroup gap={null}>
-      <Skeleton height={height} style={styles.photoSkeleton} />
-      <Column gap="lg" style={styles.body}>
-        <Skeleton width="65%" height={26} />
-        <Skeleton width="80%" />
-        <Skeleton width="55%" height={32} />
-        <Skeleton height={150} radius="card" />
-        <Skeleton height={120} radius="card" />
-      </Column>
-    </SkeletonGroup>
-  );
-}
-
-const styles = StyleSheet.create({
-  body: {
-    marginTop: -radii.sheet,
-    padding: spacing.gutter,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
-  },
-  photoSkeleton: { borderRadius: 0 },
-});

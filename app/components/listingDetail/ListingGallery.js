@@ -6,7 +6,7 @@ import { Photo } from '../base';
 import { PhotoCarousel } from './PhotoCarousel';
 import { PhotoViewer } from './PhotoViewer';
 
-const ASPECT_RATIO = 4 / 3;
+const ASPECT_RATIO = 3 / 2;
 
 export function useGallerySize() {
   const { width } = useWindowDimensions();
@@ -26,7 +26,11 @@ export function ListingGallery({ listing }) {
         counterBottom={radii.sheet + spacing.md}
         renderPhoto={({ photo, index, label }) => (
           <Pressable role="button" aria-label={label} onPress={() => setViewerIndex(index)}>
-            <Photo url={photo.url} style={[size, styles.photo]} />
+            <Photo
+              url={photo.url}
+              placeholderUrl={photo.thumbnail_url}
+              style={[size, styles.photo]}
+            />
           </Pressable>
         )}
       />

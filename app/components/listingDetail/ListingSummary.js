@@ -8,7 +8,7 @@ import { PriceRatingTag } from '../explore/PriceRatingTag';
 
 export function ListingSummary({ listing }) {
   const { t } = useTranslation();
-  const facts = [
+  const details = [
     listing.city_name,
     t('explore.detail.plateEndsIn', { digit: listing.plate_last_digit }),
     formatTimeAgo(listing.published_at),
@@ -20,7 +20,7 @@ export function ListingSummary({ listing }) {
           <Tag tone="brand" icon={Sparkles} label={t('explore.showroom')} />
         )}
         <Heading>{listing.title}</Heading>
-        <Caption>{facts.join(' · ')}</Caption>
+        <Caption>{details.join(' · ')}</Caption>
       </Column>
       <Row gap="xs" wrap justify="space-between">
         <Text variant="display">{formatPesos(listing.asking_price)}</Text>

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../design-system/tokens';
-import { useShareListing } from '../../hooks/explore';
-import { Column, IconButton, Row, Text } from '../base';
+import { formatPesos } from '../../domain/money';
+import { useShareListing } from '../../hooks/listingSharing';
+import { Caption, Column, IconButton, Row, Text } from '../base';
 import { FavouriteButton } from '../explore/FavouriteButton';
 
 export const TOOLBAR_HEIGHT = 64;
 
-/** Floats over the photos. With `isOpaque`, once they have scrolled away, it shows the title. */
+/** Floats over the photos. With `isOpaque`, once they scroll away, it names the vehicle. */
 export function ListingToolbar({ listing, isOpaque = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,9 +27,12 @@ export function ListingToolbar({ listing, isOpaque = false }) {
       />
       <Column flex={1}>
         {isOpaque && (
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {listing.title}
-          </Text>
+          <>
+            <Text variant="captionStrong" numberOfLines={1}>
+              {listing.title}
+            </Text>
+            <Caption numberOfLines={1}>{formatPesos(listing.asking_price)}</Caption>
+          </>
         )}
       </Column>
       {listing && (

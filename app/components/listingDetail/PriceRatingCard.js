@@ -1,40 +1,26 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import clamp from 'lodash/clamp';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../design-system/tokens';
-import { formatPesos, formatPesosInMillions } from '../../domain/money';
+import { formatPesosInMillions } from '../../domain/money';
 import { formatPercent } from '../../domain/numbers';
-import { Caption, Card, Column, Heading, Notice, Row, Text } from '../base';
+import { Caption, Card, Column, Heading, Row, Text } from '../base';
 
-// Shares of the balanced price. The scale's thirds meet at the ratings' limits, 0.97 and 1.06.
+// Ratios to the balanced price. The scale's thirds meet at the ratings' limits, 0.97 and 1.06.
 const SCALE_START = 0.88;
 const SCALE_END = 1.15;
 const SEGMENT_COLORS = { good: 'successFill', fair: 'successSoftFill', high: 'warningFill' };
 const BAR_HEIGHT = 6;
 const MARKER_SIZE = 18;
 
-export function LowPriceWarning({ listing }) {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      tone="error"
-      icon={TriangleAlert}
-      title={t('explore.guide.warningTitle')}
-      message={t('explore.guide.warningMessage', {
-        price: formatPesos(listing.guide_prices.balanced),
-      })}
-    />
-  );
-}
-
 export function PriceRatingCard({ listing }) {
   const { t } = useTranslation();
   const { fast, balanced, patient } = listing.guide_prices;
-  const share = listing.asking_price / balanced;
-  const position = Math.min(Math.max((share - SCALE_START) / (SCALE_END - SCALE_START), 0), 1);
-  const percent = Math.round(Math.abs(share - 1) * 100);
-  const direction = share < 1 ? 'below' : 'above';
+  const ratio = listing.asking_price / balanced;
+  const position = clamp((ratio - SCALE_START) / (SCALE_END - SCALE_START), 0, 1);
+  const percent = Math.round(Math.abs(ratio - 1) * 100);
+  const direction = ratio < 1 ? 'below' : 'above';
 
   return (
     <Card>

@@ -41,6 +41,7 @@ export function EditListingForm({ navigation, listing, initialStep }) {
       title={t('sell.form.editTitle')}
       subheader={<StepTabs selectedStep={step} onSelect={selectStep} />}
       submitLabel={t('sell.form.saveChanges')}
+      isSubmitSaving
       onSubmit={() => saveChanges({ confirmsEndingOffers: false })}
       onBack={() => navigation.goBack()}
     >

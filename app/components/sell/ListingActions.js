@@ -9,9 +9,8 @@ import { ActivityIndicator } from 'react-native';
 import { useToast } from '../../context/ToastContext';
 import { colors } from '../../design-system/tokens';
 import { isEditable, isForSale } from '../../domain/myListing';
-import { useDeleteListing, useSetListingPaused } from '../../hooks/myListings';
+import { useSetListingPaused } from '../../hooks/myListings';
 import { ListGroup, ListRow } from '../base';
-import { ConfirmSheet } from '../feedback';
 
 /** Edit, pause or resume, and delete. `onDone` runs after any action but delete. */
 export function ListingActions({ listing, navigation, title, onDelete, onDone }) {
@@ -62,28 +61,5 @@ export function ListingActions({ listing, navigation, title, onDelete, onDone })
         onPress={onDelete}
       />
     </ListGroup>
-  );
-}
-
-export function DeleteListingSheet({ listing, onDeleted, onClose }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const deleteListing = useDeleteListing();
-
-  async function confirmDeletion() {
-    await deleteListing.mutateAsync(listing.id);
-    toast.showSuccess(t('sell.deleted'));
-    onDeleted?.();
-  }
-
-  return (
-    <ConfirmSheet
-      title={t('sell.deleteTitle', { title: listing.title })}
-      message={t(isForSale(listing) ? 'sell.deleteForSaleMessage' : 'sell.deleteMessage')}
-      confirmLabel={t('sell.confirmDelete')}
-      isDestructive
-      onConfirm={confirmDeletion}
-      onClose={onClose}
-    />
   );
 }

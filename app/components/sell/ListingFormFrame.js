@@ -18,7 +18,10 @@ const STEP_COMPONENTS = {
   price: PriceStep,
 };
 
-/** The screen around the current step, for publishing and for editing. */
+/**
+ * The screen around the current step, for publishing and for editing. Photos upload behind the
+ * other steps, so only a submit that saves the listing (`isSubmitSaving`) waits for them.
+ */
 export function ListingFormFrame({
   listingForm,
   navigation,
@@ -26,14 +29,14 @@ export function ListingFormFrame({
   subheader,
   notice,
   submitLabel,
+  isSubmitSaving,
   onSubmit,
   onBack,
   children,
 }) {
-  const { t } = useTranslation();
   const { form, step, uploads, plateStatus, guide } = listingForm;
   const Step = STEP_COMPONENTS[step];
-  const isBlocked = plateStatus.isTaken || Boolean(plateStatus.duplicateListingId);
+  const isPlateUnavailable = plateStatus.isTaken || Boolean(plateStatus.duplicateListingId);
   useHardwareBack(onBack);
 
   return (
@@ -46,12 +49,16 @@ export function ListingFormFrame({
         </>
       }
       footer={
-        <Button
-          label={uploads.isUploading ? t('sell.photos.uploading') : submitLabel}
-          isDisabled={isBlocked || uploads.isUploading || guide.isLoading}
-          isLoading={form.isSubmitting}
-          onPress={form.submitWith(onSubmit)}
-        />
+        isSubmitSaving && !uploads.isComplete ? (
+          <PendingPhotosButton listingForm={listingForm} />
+        ) : (
+          <Button
+            label={submitLabel}
+            isDisabled={isPlateUnavailable || guide.isLoading}
+            isLoading={form.isSubmitting}
+            onPress={form.submitWith(onSubmit)}
+          />
+        )
       }
     >
       {notice}
@@ -59,5 +66,20 @@ export function ListingFormFrame({
       {children}
       <DiscardChangesGuard hasChanges={listingForm.hasUnsavedChanges} />
     </Screen>
+  );
+}
+
+function PendingPhotosButton({ listingForm: { step, goToStep, uploads } }) {
+  const { t } = useTranslation();
+  if (uploads.isUploading) {
+    const position = { number: uploads.uploadingIndex + 1, total: uploads.photos.length };
+    return <Button isDisabled label={t('sell.photos.uploading', position)} />;
+  }
+  return (
+    <Button
+      label={t('sell.photos.reviewFailed')}
+      isDisabled={step === 'photos'}
+      onPress={() => goToStep('photos')}
+    />
   );
 }

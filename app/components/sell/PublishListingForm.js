@@ -37,11 +37,11 @@ export function PublishListingForm({
     defaultValues: restoredValues ?? initialValues,
     initialStep,
   });
-  const { form, step, stepIndex, goToStep, price } = listingForm;
+  const { form, step, stepIndex, goToStep, price, uploads } = listingForm;
   const finishAutosave = useAutosaveUntilFinished(form, saveUnfinished);
   const isLastStep = step === STEPS.at(-1);
 
-  async function saveAndLeave(successMessage, overrides) {
+  async function saveAndCloseForm(successMessage, overrides) {
     const listing = await listingForm.saveListing(overrides);
     await finishAutosave();
     toast.showSuccess(listing.isRepeated ? t('errors.listing_exists') : successMessage);
@@ -50,13 +50,13 @@ export function PublishListingForm({
   }
 
   async function publishListing() {
-    await saveAndLeave(t('sell.form.published'));
+    await saveAndCloseForm(t('sell.form.published'));
     notifications.register();
   }
 
   async function saveDraft() {
     setIsSavingDraft(true);
-    await saveAndLeave(t('sell.form.draftSaved'), { asking_price: null }).catch(form.showError);
+    await saveAndCloseForm(t('sell.form.draftSaved'), { asking_price: null }).catch(form.showError);
     setIsSavingDraft(false);
   }
 
@@ -65,7 +65,7 @@ export function PublishListingForm({
     else navigation.goBack();
   }
 
-  function startOver() {
+  function resetForm() {
     form.reset(initialValues);
     setIsRestored(false);
   }
@@ -86,6 +86,7 @@ export function PublishListingForm({
         stepIndex === 0 && <RestoredNotice onPress={() => setIsConfirmingReset(true)} />
       }
       submitLabel={isLastStep ? publishLabel : t('common.continue')}
+      isSubmitSaving={isLastStep}
       onSubmit={isLastStep ? publishListing : () => goToStep(STEPS[stepIndex + 1])}
       onBack={goBack}
     >
@@ -93,12 +94,13 @@ export function PublishListingForm({
         <Button
           variant="link"
           label={t('sell.form.saveDraft')}
+          isDisabled={!uploads.isComplete}
           isLoading={isSavingDraft}
           onPress={saveDraft}
         />
       )}
       {isConfirmingReset && (
-        <DiscardChangesSheet onConfirm={startOver} onClose={() => setIsConfirmingReset(false)} />
+        <DiscardChangesSheet onConfirm={resetForm} onClose={() => setIsConfirmingReset(false)} />
       )}
     </ListingFormFrame>
   );

@@ -30,6 +30,8 @@ export const explore = {
   browse: 'Browse vehicles',
   topBid_one: 'Highest bid · 1 bid',
   topBid_other: 'Highest bid · {{count}} bids',
+  topBidSuffix_one: 'highest bid · 1 bid',
+  topBidSuffix_other: 'highest bid · {{count}} bids',
   noBids: 'No bids yet',
   singleOwner: 'One owner',
   soldByTrato: 'The Trato team guides you through the purchase',
@@ -153,8 +155,8 @@ export const explore = {
     askingPrice: 'Asking price: {{amount}}',
     limits: 'Between {{min}} and {{max}}',
     suggestions: {
-      smallRaise: '+ 200,000',
-      mediumRaise: '+ 500,000',
+      smallRaise: '+ 200.000',
+      mediumRaise: '+ 500.000',
       largeRaise: '+ 1 million',
       tenPercentLess: '10% less',
       fivePercentLess: '5% less',
@@ -174,7 +176,7 @@ export const explore = {
     placed: 'Your bid was sent.',
   },
   myBids: {
-    title: 'My bids',
+    title: 'My Bids',
     statuses: {
       active: 'You are leading',
       outbid: 'You were outbid',

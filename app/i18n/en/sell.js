@@ -67,7 +67,7 @@ export const sell = {
   accidentsHint: 'Repaired or not',
   increase: '{{label}}: one more',
   decrease: '{{label}}: one fewer',
-  pitch: {
+  intro: {
     title: 'Sell your car or motorcycle for free',
     message: 'Publish in minutes and pick the best bid.',
     price: 'A well-founded price',
@@ -149,7 +149,8 @@ export const sell = {
       failed: 'Not uploaded',
       uploaded: 'Ready',
     },
-    uploading: 'Uploading photos…',
+    uploading: 'Uploading photo {{number}} of {{total}}…',
+    reviewFailed: 'Check the failed photos',
     failedCount_one: '1 photo was not uploaded',
     failedCount_other: '{{count}} photos were not uploaded',
     uploadAgain: 'Upload again',

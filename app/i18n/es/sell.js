@@ -67,7 +67,7 @@ export const sell = {
   accidentsHint: 'Reparados o no',
   increase: '{{label}}: uno más',
   decrease: '{{label}}: uno menos',
-  pitch: {
+  intro: {
     title: 'Vende tu carro o tu moto, gratis',
     message: 'Publica en minutos y elige la mejor oferta.',
     price: 'Un precio con fundamento',
@@ -103,7 +103,7 @@ export const sell = {
   },
   plate: {
     title: 'Empecemos por la placa',
-    message: 'En tu anuncio solo se verá el último dígito.',
+    message: 'Solo mostraremos el último dígito.',
     editTitle: 'Tu vehículo',
     immutable: 'La placa no cambia después de publicar.',
     available: '{{typeName}} · placa disponible',
@@ -150,7 +150,8 @@ export const sell = {
       failed: 'No se subió',
       uploaded: 'Lista',
     },
-    uploading: 'Subiendo fotos…',
+    uploading: 'Subiendo foto {{number}} de {{total}}…',
+    reviewFailed: 'Revisa las fotos sin subir',
     failedCount_one: '1 foto no se subió',
     failedCount_other: '{{count}} fotos no se subieron',
     uploadAgain: 'Subir de nuevo',

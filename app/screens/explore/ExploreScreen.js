@@ -1,52 +1,36 @@
 import { useScrollToTop } from '@react-navigation/native';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CarFront from 'lucide-react-native/icons/car-front';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, useState } from 'react';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, SectionHeader } from '../../components/base';
+import { Column } from '../../components/base';
 import { ActiveFilterChips } from '../../components/explore/ActiveFilterChips';
 import { CategoryChips } from '../../components/explore/CategoryChips';
 import { ExploreHeader } from '../../components/explore/ExploreHeader';
-import { FiltersSheet } from '../../components/explore/FiltersSheet';
 import { ListingCard, ListingCardsSkeleton } from '../../components/explore/ListingCard';
-import { ProtectionNote } from '../../components/explore/ProtectionNote';
-import { SearchPill } from '../../components/explore/SearchPill';
-import { SortSheet } from '../../components/explore/SortSheet';
+import { ListingSearchBar } from '../../components/explore/ListingSearchBar';
+import { SortHeader } from '../../components/explore/SortHeader';
 import { EmptyState, PagedList } from '../../components/feedback';
+import { Banner } from '../../components/listings/Banner';
 import { Screen } from '../../components/navigation';
 import { spacing } from '../../design-system/tokens';
-import { listActiveFilterGroups } from '../../domain/exploreFilters';
 import { useExploreListings, useLiveListingWindow } from '../../hooks/explore';
 import { useListingSearch } from '../../hooks/listingSearch';
 import { openRoute } from '../../navigation/openRoute';
 
-const PROTECTION_NOTE_INDEX = 1;
+const BANNER_ROW_INDEX = 1;
 
 export function ExploreScreen({ navigation }) {
   const { t } = useTranslation();
-  const {
-    search,
-    setSearch,
-    filters,
-    setFilters,
-    vehicleType,
-    setVehicleType,
-    ordering,
-    setOrdering,
-    params,
-    isNarrowed,
-    clearSearch,
-  } = useListingSearch();
-  const [openSheet, setOpenSheet] = useState(null);
-
-  const listings = useExploreListings(params);
+  const listingSearch = useListingSearch();
+  const listings = useExploreListings(listingSearch.params);
   const trackViewableItems = useLiveListingWindow(listings.data);
 
   const listRef = useRef(null);
-  const serializedParams = JSON.stringify(params);
+  const serializedParams = JSON.stringify(listingSearch.params);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -54,30 +38,24 @@ export function ExploreScreen({ navigation }) {
 
   const listHeader = (
     <Column gap="xs">
-      <CategoryChips vehicleType={vehicleType} onChange={setVehicleType} />
-      <ActiveFilterChips filters={filters} onChange={setFilters} />
-      <SectionHeader
-        title={t(`explore.orderings.${ordering}`)}
-        trailing={
-          <Button
-            variant="link"
-            isCompact
-            icon={ArrowUpDown}
-            label={t('explore.sort')}
-            onPress={() => setOpenSheet('sort')}
-          />
-        }
+      <CategoryChips
+        vehicleType={listingSearch.vehicleType}
+        onChange={listingSearch.setVehicleType}
       />
+      <ActiveFilterChips filters={listingSearch.filters} onChange={listingSearch.setFilters} />
+      {listings.data?.length !== 0 && (
+        <SortHeader ordering={listingSearch.ordering} onChange={listingSearch.setOrdering} />
+      )}
     </Column>
   );
 
-  const emptyState = isNarrowed ? (
+  const emptyState = listingSearch.isNarrowed ? (
     <EmptyState
       icon={SearchX}
       title={t('explore.noResultsTitle')}
       message={t('explore.noResultsMessage')}
       actionLabel={t('explore.noResultsAction')}
-      onAction={clearSearch}
+      onAction={listingSearch.clearSearch}
     />
   ) : (
     <EmptyState
@@ -91,12 +69,7 @@ export function ExploreScreen({ navigation }) {
 
   return (
     <Screen isScrollable={false} header={<ExploreHeader />}>
-      <SearchPill
-        value={search}
-        onChangeText={setSearch}
-        filterCount={listActiveFilterGroups(filters).length}
-        onOpenFilters={() => setOpenSheet('filters')}
-      />
+      <ListingSearchBar listingSearch={listingSearch} />
       <PagedList
         ref={listRef}
         query={listings}
@@ -110,17 +83,6 @@ export function ExploreScreen({ navigation }) {
         windowSize={9}
         onViewableItemsChanged={trackViewableItems}
       />
-      {openSheet === 'filters' && (
-        <FiltersSheet
-          filters={filters}
-          vehicleType={vehicleType}
-          onChange={setFilters}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet === 'sort' && (
-        <SortSheet ordering={ordering} onChange={setOrdering} onClose={() => setOpenSheet(null)} />
-      )}
     </Screen>
   );
 }
@@ -129,8 +91,19 @@ function renderListing({ item, index }) {
   return (
     <Column gap="gutter">
       <ListingCard listing={item} />
-      {index === PROTECTION_NOTE_INDEX && <ProtectionNote />}
+      {index === BANNER_ROW_INDEX && <ProtectionBanner />}
     </Column>
+  );
+}
+
+function ProtectionBanner() {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon={ShieldCheck}
+      title={t('explore.protectionTitle')}
+      message={t('explore.protectionMessage')}
+    />
   );
 }
 

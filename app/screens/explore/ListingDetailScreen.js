@@ -3,13 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BidSheet } from '../../components/bids/BidSheet';
-import { EmptyState, QueryView } from '../../components/feedback';
-import {
-  ListingContent,
-  ListingContentSkeleton,
-} from '../../components/listingDetail/ListingContent';
+import { EmptyState, ErrorState } from '../../components/feedback';
+import { ListingContent } from '../../components/listingDetail/ListingContent';
 import { ListingFooter } from '../../components/listingDetail/ListingFooter';
-import { ListingToolbar } from '../../components/listingDetail/ListingToolbar';
+import { ListingSkeleton } from '../../components/listingDetail/ListingSkeleton';
 import { Screen } from '../../components/navigation';
 import { useRequireMember } from '../../context/SignInContext';
 import { useListingDetail } from '../../hooks/explore';
@@ -18,7 +15,8 @@ import { openRoute } from '../../navigation/openRoute';
 export function ListingDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const requireMember = useRequireMember();
-  const query = useListingDetail(route.params.listingId);
+  const { listingId } = route.params;
+  const query = useListingDetail(listingId);
   const [isBidSheetOpen, setIsBidSheetOpen] = useState(false);
   const listing = query.data;
 
@@ -38,6 +36,14 @@ export function ListingDetailScreen({ navigation, route }) {
     );
   }
 
+  if (!listing && query.error && !query.isFetching) {
+    return (
+      <Screen title={t('explore.detail.title')}>
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      </Screen>
+    );
+  }
+
   function openBidSheet() {
     requireMember(() => setIsBidSheetOpen(true));
   }
@@ -48,10 +54,11 @@ export function ListingDetailScreen({ navigation, route }) {
       isScrollable={false}
       footer={listing && <ListingFooter listing={listing} onBid={openBidSheet} />}
     >
-      <QueryView query={query} skeleton={<ListingContentSkeleton />}>
-        {() => <ListingContent key={listing.id} query={query} />}
-      </QueryView>
-      {!listing && <ListingToolbar />}
+      {listing ? (
+        <ListingContent key={listingId} query={query} />
+      ) : (
+        <ListingSkeleton listingId={listingId} />
+      )}
       {/* A guest who pressed Bid may turn out, after sign-in, to be the seller. */}
       {isBidSheetOpen && !listing.is_owner && (
         <BidSheet

@@ -20,7 +20,8 @@ import {
 } from '../../components/base';
 import { CacheAge, QueryView, Skeleton, SkeletonGroup } from '../../components/feedback';
 import { Header, Screen } from '../../components/navigation';
-import { DeleteListingSheet, ListingActions } from '../../components/sell/ListingActions';
+import { DeleteListingSheet } from '../../components/sell/DeleteListingSheet';
+import { ListingActions } from '../../components/sell/ListingActions';
 import { ListingNextStep } from '../../components/sell/ListingNextStep';
 import { ListingStatusTag } from '../../components/sell/ListingStatusTag';
 import { formatPriceAndDaysLive } from '../../components/sell/listingSummary';

@@ -1,17 +1,13 @@
-import Car from 'lucide-react-native/icons/car';
-import Motorbike from 'lucide-react-native/icons/motorbike';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, Column, PageIntro, Row } from '../../components/base';
 import { QueryView } from '../../components/feedback';
+import { VEHICLE_TYPE_ICONS } from '../../components/listings/vehicleTypeIcons';
 import { Header, Screen } from '../../components/navigation';
-import {
-  NoPriceNotice,
-  PriceBands,
-  PriceBandsSkeleton,
-  PriceBreakdown,
-} from '../../components/sell/PriceGuide';
+import { NoPriceNotice } from '../../components/sell/priceGuide/NoPriceNotice';
+import { PriceBands, PriceBandsSkeleton } from '../../components/sell/priceGuide/PriceBands';
+import { PriceBreakdown } from '../../components/sell/priceGuide/PriceBreakdown';
 import { MakeModelYearFields, UsageFields } from '../../components/sell/ValuationFields';
 import { useRequireMember } from '../../context/SignInContext';
 import { formatKm } from '../../domain/numbers';
@@ -19,8 +15,6 @@ import { EMPTY_VALUATION, valuationSchema } from '../../domain/valuation';
 import { useValidatedForm } from '../../hooks/forms';
 import { useHardwareBack } from '../../hooks/hardwareBack';
 import { usePriceGuide } from '../../hooks/priceGuide';
-
-const VEHICLE_ICONS = { car: Car, motorcycle: Motorbike };
 
 export function PriceToolScreen({ navigation }) {
   const { t } = useTranslation();
@@ -37,7 +31,11 @@ export function PriceToolScreen({ navigation }) {
 
   if (valuation) {
     return (
-      <Valuation valuation={valuation} navigation={navigation} onBack={() => setValuation(null)} />
+      <ValuationResult
+        valuation={valuation}
+        navigation={navigation}
+        onBack={() => setValuation(null)}
+      />
     );
   }
   return (
@@ -47,7 +45,7 @@ export function PriceToolScreen({ navigation }) {
     >
       <PageIntro title={t('sell.tool.question')} message={t('sell.tool.message')} />
       <Row role="radiogroup" aria-label={t('sell.tool.vehicleType')} gap="sm">
-        {Object.entries(VEHICLE_ICONS).map(([type, icon]) => (
+        {Object.entries(VEHICLE_TYPE_ICONS).map(([type, icon]) => (
           <Chip
             key={type}
             icon={icon}
@@ -63,7 +61,7 @@ export function PriceToolScreen({ navigation }) {
   );
 }
 
-function Valuation({ valuation, navigation, onBack }) {
+function ValuationResult({ valuation, navigation, onBack }) {
   const { t } = useTranslation();
   const requireMember = useRequireMember();
   const query = usePriceGuide(valuation);

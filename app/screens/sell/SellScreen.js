@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListGroup, ListRow, SectionHeader } from '../../components/base';
 import { PagedList, Sheet } from '../../components/feedback';
 import { Screen, TabHeader } from '../../components/navigation';
-import { DeleteListingSheet, ListingActions } from '../../components/sell/ListingActions';
+import { DeleteListingSheet } from '../../components/sell/DeleteListingSheet';
+import { ListingActions } from '../../components/sell/ListingActions';
 import { MyListingCard } from '../../components/sell/MyListingCard';
-import { SellPitch } from '../../components/sell/SellPitch';
+import { SellIntro } from '../../components/sell/SellIntro';
 import { useSession } from '../../context/SessionContext';
 import { useRequireMember } from '../../context/SignInContext';
 import { useMyListings, useUnfinishedListing } from '../../hooks/myListings';
@@ -20,23 +21,23 @@ export function SellScreen({ navigation }) {
   const requireMember = useRequireMember();
   const listings = useMyListings();
   const [selectedListing, setSelectedListing] = useState(null);
-  const isPitchShown = !user || listings.data?.length === 0;
+  const isIntroShown = !user || listings.data?.length === 0;
 
   const openForm = () => requireMember(() => navigation.navigate('VehicleForm'));
   const shortcuts = <Shortcuts navigation={navigation} onContinue={openForm} />;
-  const pitch = <SellPitch onPublish={openForm} />;
+  const intro = <SellIntro onPublish={openForm} />;
   const publishButton = (
     <Button isCompact icon={Plus} label={t('sell.publish')} onPress={openForm} />
   );
   const header = (
-    <TabHeader title={t('common.tabs.Sell')} trailing={!isPitchShown && publishButton} />
+    <TabHeader title={t('common.tabs.Sell')} trailing={!isIntroShown && publishButton} />
   );
 
   if (!user) {
     return (
       <Screen header={header} gap="md">
         {shortcuts}
-        {pitch}
+        {intro}
       </Screen>
     );
   }
@@ -47,10 +48,10 @@ export function SellScreen({ navigation }) {
         header={
           <>
             {shortcuts}
-            {!isPitchShown && <SectionHeader title={t('sell.myListings')} />}
+            {!isIntroShown && <SectionHeader title={t('sell.myListings')} />}
           </>
         }
-        empty={pitch}
+        empty={intro}
         renderItem={({ item }) => (
           <MyListingCard
             listing={item}
@@ -72,15 +73,17 @@ export function SellScreen({ navigation }) {
 
 function Shortcuts({ navigation, onContinue }) {
   const { t } = useTranslation();
-  const { value: unfinished } = useUnfinishedListing();
+  const { value: unfinishedValues } = useUnfinishedListing();
   return (
     <ListGroup>
-      {Boolean(unfinished?.plate) && (
+      {Boolean(unfinishedValues?.plate) && (
         <ListRow
           icon={FilePen}
           tone="warning"
           title={t('sell.continueUnfinished')}
-          subtitle={[unfinished.plate, unfinished.model?.name].filter(Boolean).join(' · ')}
+          subtitle={[unfinishedValues.plate, unfinishedValues.model?.name]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={onContinue}
         />
       )}

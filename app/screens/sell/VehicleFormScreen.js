@@ -22,15 +22,15 @@ export function VehicleFormScreen({ navigation, route }) {
 
 function NewListingForm({ navigation, valuation }) {
   const { user } = useSession();
-  const { value: unfinished, isLoading, saveValue } = useUnfinishedListing();
+  const { value: unfinishedValues, isLoading, saveValue } = useUnfinishedListing();
   if (isLoading) return null;
   return (
     <PublishListingForm
       navigation={navigation}
       initialValues={{ ...EMPTY_LISTING_VALUES, city: user.city, ...valuation }}
       restoredValues={
-        unfinished?.plate
-          ? { ...unfinished, photos: requeueExpiredPhotos(unfinished.photos) }
+        unfinishedValues?.plate
+          ? { ...unfinishedValues, photos: requeueExpiredPhotos(unfinishedValues.photos) }
           : null
       }
       saveUnfinished={saveValue}

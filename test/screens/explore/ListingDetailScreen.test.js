@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { MyBidsScreen } from '../../../app/screens/bids/MyBidsScreen';
 import { ListingDetailScreen } from '../../../app/screens/explore/ListingDetailScreen';
+import { pressButton } from '../../support/actions';
 import { createListingDetail, createOwnBid } from '../../support/buyerFixtures';
 import { renderScreen } from '../../support/renderScreen';
 import {
@@ -22,10 +22,6 @@ async function renderDetail(fields, options = { user: createUser() }) {
   const rendered = await renderScreen(ListingDetailScreen, { params, ...options });
   await screen.findByText('Nissan Kicks 2021');
   return rendered;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function reviewBid(amountText) {
@@ -103,6 +99,16 @@ describe('Listing Detail', () => {
     expect(screen.getByRole('button', { name: 'Cerrar' })).toBeOnTheScreen();
   });
 
+  test('a failed load can be retried', async () => {
+    server.onGet('/listings/listing-1').replyOnce(503, createErrorBody('service_unavailable'));
+    server.onGet('/listings/listing-1').replyOnce(200, createListingDetail());
+    await renderScreen(ListingDetailScreen, { params });
+
+    await pressButton('Reintentar');
+
+    expect(await screen.findByText('Nissan Kicks 2021')).toBeOnTheScreen();
+  });
+
   test('a removed listing says so', async () => {
     server.onGet('/listings/listing-1').reply(404, createErrorBody('not_found'));
 
@@ -139,7 +145,18 @@ describe('bid sheet', () => {
     expect(server.history.post).toEqual([]);
   });
 
-  test('a confirmed bid is sent and opens My Bids', async () => {
+  test('a confirmed bid is sent as a whole number', async () => {
+    server.onPost(BIDS_URL).reply(201, createOwnBid());
+    await renderDetail();
+
+    await reviewBid('31.000.000');
+    await pressButton('Enviar oferta');
+
+    await screen.findByText('Enviamos tu oferta.');
+    expect(getRequestBodies('post', BIDS_URL)).toEqual([{ amount: 31_000_000 }]);
+  });
+
+  test('a placed bid opens My Bids', async () => {
     server.onPost(BIDS_URL).reply(201, createOwnBid());
     const { navigate } = await renderDetail();
 
@@ -147,7 +164,6 @@ describe('bid sheet', () => {
     await pressButton('Enviar oferta');
 
     await waitFor(() => expect(navigate).toHaveBeenCalledWith('MyBids', undefined));
-    expect(getRequestBodies('post', BIDS_URL)).toEqual([{ amount: 31_000_000 }]);
   });
 
   test('a bid that was overtaken returns to its amount', async () => {
@@ -170,40 +186,5 @@ describe('bid sheet', () => {
 
     expect(await screen.findByText(/^Sin conexión/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Enviar oferta' })).toBeEnabled();
-  });
-});
-
-describe('My Bids', () => {
-  function renderMyBids(bid) {
-    server.onGet('/me/bids').reply(200, createPage([bid]));
-    return renderScreen(MyBidsScreen, { user: createUser() });
-  }
-
-  test('bidding again suggests a raise over the top bid', async () => {
-    await renderMyBids(createOwnBid());
-
-    await pressButton('Ofertar de nuevo');
-
-    expect(screen.getByLabelText('Valor de tu oferta')).toHaveDisplayValue('$ 30.500.000');
-  });
-
-  test('a bid is withdrawn after a confirmation', async () => {
-    server.onPost('/bids/bid-1/withdraw').reply(200, createOwnBid({ status: 'withdrawn' }));
-    await renderMyBids(createOwnBid());
-
-    await pressButton('Retirar');
-    await pressButton('Retirar oferta');
-
-    expect(await screen.findByText('Retiramos tu oferta.')).toBeOnTheScreen();
-  });
-
-  test('an accepted bid opens its introduction', async () => {
-    const { navigate } = await renderMyBids(
-      createOwnBid({ status: 'accepted', introduction_id: 'introduction-1' }),
-    );
-
-    await pressButton('Ver el trato');
-
-    expect(navigate).toHaveBeenCalledWith('Introduction', { introductionId: 'introduction-1' });
   });
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ManageListingScreen } from '../../../app/screens/sell/ManageListingScreen';
 import { SellScreen } from '../../../app/screens/sell/SellScreen';
+import { pressText } from '../../support/actions';
 import { createOwnListing } from '../../support/myListings';
 import { renderScreen } from '../../support/renderScreen';
 import { createErrorBody, createPage, createUser, server } from '../../support/server';
@@ -13,10 +14,6 @@ async function renderListing(fields) {
   const rendered = await renderScreen(SellScreen, { user: createUser() });
   await screen.findByText('Nissan Kicks 2021');
   return rendered;
-}
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 function openActions() {

@@ -3,26 +3,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toFormValues } from '../../../app/domain/listingForm';
 import { VehicleFormScreen } from '../../../app/screens/sell/VehicleFormScreen';
 import { createPrivateStorage } from '../../../app/services/privateStorage';
-import { createFakePhotos, createOwnListing } from '../../support/myListings';
+import { pressText } from '../../support/actions';
+import { createFakePhotos, createOwnListing, PRICE_GUIDE } from '../../support/myListings';
 import { renderScreen } from '../../support/renderScreen';
 import { createErrorBody, createUser, getRequestBodies, server } from '../../support/server';
 
 const LISTING_URL = '/me/listings/listing-1';
 const DRAFT = { status: 'draft', asking_price: null, published_at: null };
-const GUIDE = {
-  sources: [{ source: 'Fasecolda', median_price: 80_000_000, updated_at: '2026-05-01' }],
-  factors: {
-    median_price: 80_000_000,
-    owner_factor: 1,
-    accident_factor: 1,
-    km_factor: 0.97,
-    excess_km: 30_000,
-  },
-  prices: { fast: 71_400_000, balanced: 77_600_000, patient: 82_300_000 },
-};
 
 beforeEach(() => {
-  server.onGet('/price-reference').reply(200, GUIDE);
+  server.onGet('/price-reference').reply(200, PRICE_GUIDE);
   server.onGet('/plate-availability').reply(200, { is_available: true, own_listing_id: null });
   server.onPut(LISTING_URL).reply(200, createOwnListing());
   server.onPost('/photos').reply(201, { id: 'photo-2', thumbnail_url: 'https://api.test/2.webp' });
@@ -46,10 +36,6 @@ async function renderUnfinishedAtPriceStep() {
     await screen.findByLabelText(`Paso ${stepNumber} de 5`);
   }
   return rendered;
-}
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 async function typeInto(label, text) {
@@ -117,6 +103,34 @@ describe('photos', () => {
     expect(await screen.findByLabelText('Foto 2: Lista')).toBeOnTheScreen();
   });
 
+  async function continueToPriceStepWhileUploading() {
+    let answerUpload;
+    server.onPost('/photos').reply(() => new Promise((resolve) => (answerUpload = resolve)));
+    await renderSavedListing('photos', DRAFT);
+    await pressText('Galería');
+    await waitFor(() => expect(answerUpload).toBeDefined());
+    await pressText('Continuar');
+    await screen.findByLabelText('Paso 4 de 5');
+    await pressText('Continuar');
+    await screen.findByText('Equilibrado');
+    return answerUpload;
+  }
+
+  test('publishing waits for a photo that is still uploading', async () => {
+    await continueToPriceStepWhileUploading();
+
+    expect(screen.getByRole('button', { name: 'Subiendo foto 2 de 2…' })).toBeDisabled();
+  });
+
+  test('an upload that fails behind a later step leads back to the photos', async () => {
+    const answerUpload = await continueToPriceStepWhileUploading();
+    answerUpload([503, createErrorBody('service_unavailable')]);
+
+    await pressText('Revisa las fotos sin subir');
+
+    expect(await screen.findByLabelText('Foto 2: No se subió')).toBeOnTheScreen();
+  });
+
   test('the chosen cover is saved first', async () => {
     await renderSavedListing('photos');
     await pressText('Galería');
@@ -143,7 +157,7 @@ describe('publishing', () => {
   });
 
   test('a price that the formula takes to zero has its own message', async () => {
-    server.onGet('/price-reference').reply(200, { ...GUIDE, prices: null });
+    server.onGet('/price-reference').reply(200, { ...PRICE_GUIDE, prices: null });
 
     await renderSavedListing('price', DRAFT);
 

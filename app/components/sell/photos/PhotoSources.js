@@ -9,7 +9,7 @@ import { useDevice } from '../../../context/DeviceContext';
 import { useToast } from '../../../context/ToastContext';
 import { colors, spacing } from '../../../design-system/tokens';
 import { MAX_PHOTO_COUNT } from '../../../domain/listingPhotos';
-import { usePhotoAccess } from '../../../hooks/listingPhotos';
+import { usePhotoAccess } from '../../../hooks/photoAccess';
 import { Button, Card, IconWell, Notice, Row, Text } from '../../base';
 import { CameraModal } from './CameraModal';
 
@@ -32,9 +32,10 @@ export function PhotoSources({ photoCount, onAdd }) {
   const deniedSources = sources.filter((source) => source.isDenied);
 
   async function pickImages() {
-    const freeCount = MAX_PHOTO_COUNT - photoCount;
-    const uris = await photoAdapter.pickImages(freeCount);
-    if (uris.length > freeCount) toast.showError(t('sell.photos.limit', { max: MAX_PHOTO_COUNT }));
+    const remainingCount = MAX_PHOTO_COUNT - photoCount;
+    const uris = await photoAdapter.pickImages(remainingCount);
+    if (uris.length > remainingCount)
+      toast.showError(t('sell.photos.limit', { max: MAX_PHOTO_COUNT }));
     onAdd(uris);
   }
 

@@ -1,14 +1,11 @@
-import Car from 'lucide-react-native/icons/car';
-import Motorbike from 'lucide-react-native/icons/motorbike';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { getPlateVehicleType } from '../../../domain/plate';
 import { Button, Column, Notice, PageIntro, Tag } from '../../base';
 import { PlateField } from '../../forms';
+import { VEHICLE_TYPE_ICONS } from '../../listings/vehicleTypeIcons';
 import { MakeModelYearFields } from '../ValuationFields';
-
-const VEHICLE_ICONS = { car: Car, motorcycle: Motorbike };
 
 export function PlateStep({ listingForm: { form, plateStatus, isPublished }, navigation }) {
   const { t } = useTranslation();
@@ -67,7 +64,7 @@ function PlateStatus({ plate, isChecked, isTaken, duplicateListingId, navigation
   return (
     <Column align="center" aria-live="polite">
       <Tag
-        icon={VEHICLE_ICONS[vehicleType]}
+        icon={VEHICLE_TYPE_ICONS[vehicleType]}
         tone={isChecked ? 'success' : 'neutral'}
         label={isChecked ? t('sell.plate.available', { typeName }) : typeName}
       />

@@ -6,15 +6,17 @@ import { isSuspiciouslyLow } from '../../../domain/valuation';
 import { getErrorText } from '../../../i18n/errorText';
 import { Button, Column, ListGroup, ListRow, Notice, PageIntro } from '../../base';
 import { AmountField } from '../../forms';
-import { NoPriceNotice, PriceBands, PriceBandsSkeleton, PriceBreakdown } from '../PriceGuide';
+import { NoPriceNotice } from '../priceGuide/NoPriceNotice';
+import { PriceBands, PriceBandsSkeleton } from '../priceGuide/PriceBands';
+import { PriceBreakdown } from '../priceGuide/PriceBreakdown';
 
 export function PriceStep({ listingForm }) {
   const { t } = useTranslation();
   const { guide } = listingForm;
-  const isQuestionOfSpeed = guide.isPending || guide.data?.prices;
+  const showsPriceBands = guide.isPending || guide.data?.prices;
   return (
     <>
-      <PageIntro title={t(isQuestionOfSpeed ? 'sell.guide.question' : 'sell.guide.ownQuestion')} />
+      <PageIntro title={t(showsPriceBands ? 'sell.guide.question' : 'sell.guide.ownQuestion')} />
       {guide.isPending ? <PriceBandsSkeleton /> : <PriceChoice {...listingForm} />}
     </>
   );

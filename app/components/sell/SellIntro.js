@@ -9,23 +9,23 @@ import { Button, Card, Column, IconWell, ListRow, PageIntro } from '../base';
 const BENEFIT_ICONS = { price: ChartLine, privacy: EyeOff, documents: FileText };
 
 /** Invites a guest, or a user with no listing, to publish. */
-export function SellPitch({ onPublish }) {
+export function SellIntro({ onPublish }) {
   const { t } = useTranslation();
   return (
     <Card>
       <IconWell icon={Tag} tone="gradient" size={52} />
-      <PageIntro title={t('sell.pitch.title')} message={t('sell.pitch.message')} />
+      <PageIntro title={t('sell.intro.title')} message={t('sell.intro.message')} />
       <Column>
         {Object.entries(BENEFIT_ICONS).map(([name, icon]) => (
           <ListRow
             key={name}
             icon={icon}
-            title={t(`sell.pitch.${name}`)}
-            subtitle={t(`sell.pitch.${name}Detail`)}
+            title={t(`sell.intro.${name}`)}
+            subtitle={t(`sell.intro.${name}Detail`)}
           />
         ))}
       </Column>
-      <Button label={t('sell.pitch.action')} onPress={onPublish} />
+      <Button label={t('sell.intro.action')} onPress={onPublish} />
     </Card>
   );
 }
