@@ -116,11 +116,15 @@ def _promote_highest_bid(listing: Listing, *, changed_bidder_ids: list[UUID]) ->
     top_bid = open_bids.order_by("-amount").first()
     if top_bid is not None:
         open_bids.filter(id=top_bid.id).update(status=Bid.Status.ACTIVE)
-        changed_bidder_ids = [*changed_bidder_ids, top_bid.bidder_id]
     _save_bid_summary(
         listing, top_bid_amount=top_bid.amount if top_bid else 0, bid_count=open_bids.count()
     )
-    publish_bid_change(listing, changed_bidder_ids)
+    publish_bid_change(listing, [*changed_bidder_ids, *_list_open_bidder_ids(listing)])
+
+
+def _list_open_bidder_ids(listing: Listing) -> list[UUID]:
+    """Each of them sees the top bid in My Bids."""
+    return list(list_open_bids(listing).filter(is_current=True).values_list("bidder_id", flat=True))
 
 
 def _save_bid_summary(listing: Listing, *, top_bid_amount: int, bid_count: int) -> None:
@@ -167,9 +171,7 @@ def _announce_bid(bid: Bid, previous_top_bid: Bid | None) -> None:
     if listing.is_bid_limit_reached:
         notify_users([listing.seller], messages.BID_LIMIT_REACHED, inbox, **parameters)
 
-    bidder_ids = [bid.bidder_id]
     if previous_top_bid is not None and previous_top_bid.bidder_id != bid.bidder_id:
         target = get_listing_target(listing)
         notify_users([previous_top_bid.bidder], messages.OUTBID, target, **parameters)
-        bidder_ids.append(previous_top_bid.bidder_id)
-    publish_bid_change(listing, bidder_ids)
+    publish_bid_change(listing, _list_open_bidder_ids(listing))

@@ -148,3 +148,13 @@ def test_rolled_back_accept_leaves_no_outbox_row_task_or_event(django_capture_on
     assert tasks_and_events == []
     assert Notification.objects.count() == 0
     assert Introduction.objects.count() == 0
+
+
+def test_new_bid_refreshes_the_bids_of_an_earlier_outbid_bidder(capture_events):
+    listing = ListingFactory()
+    first_bid = create_bid(listing, 30_000_000)
+    create_bid(listing, 31_000_000)
+
+    events = capture_events(lambda: create_bid(listing, 32_000_000))
+
+    assert (f"user.{first_bid.bidder_id}", "bids") in events
