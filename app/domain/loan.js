@@ -16,7 +16,7 @@ export const LOAN_LIMITS = {
 
 /** The assumptions of every estimate that is made before a lender has answered. */
 export const REFERENCE_LOAN = { amount: 50_000_000, termMonths: 60, monthlyRate: 1.5 };
-export const REFERENCE_DOWN_PAYMENT_PERCENTAGE = 20;
+const REFERENCE_DOWN_PAYMENT_PERCENTAGE = 20;
 
 // Lenders commonly want all instalments within 30-40% of income.
 const COMFORTABLE_DEBT_PERCENTAGE = 30;
@@ -35,13 +35,13 @@ export function calculateTotalCost(loan) {
   return loan.monthlyRate === 0 ? loan.amount : calculateInstalment(loan) * loan.termMonths;
 }
 
-/** Return the percentage, rounded to the two decimals in which the usury cap is published. */
+/** Returns the percentage, rounded to the two decimals in which the usury cap is published. */
 export function calculateEffectiveAnnualRate(monthlyRate) {
   return Math.round(((1 + monthlyRate / 100) ** 12 - 1) * 10_000) / 100;
 }
 
 /**
- * Return one row a month. Principal sums to the amount, and payments to the total cost.
+ * Returns one row a month. Principal sums to the amount, and payments to the total cost.
  * @param {Loan} loan
  */
 export function buildSchedule(loan) {
@@ -61,7 +61,7 @@ function calculateBalance(loan, paidMonthCount) {
   return Math.round(loan.amount * (1 - paidShare));
 }
 
-/** Return the reference loan for a vehicle, or null when its price is too low to finance. */
+/** Returns the reference loan for a vehicle, or null when its price is too low to finance. */
 export function buildVehicleLoan(vehiclePrice) {
   if (vehiclePrice < LOAN_LIMITS.amount.min) return null;
   const amount = Math.round((vehiclePrice * (100 - REFERENCE_DOWN_PAYMENT_PERCENTAGE)) / 100);
@@ -71,7 +71,7 @@ export function buildVehicleLoan(vehiclePrice) {
   };
 }
 
-/** Return the percentage of income that debts and the new instalment take, and its level. */
+/** Returns the percentage of income that debts and the new instalment take, and its level. */
 export function calculateDebtRatio({ monthlyIncome, monthlyDebts, instalment }) {
   const percentage = Math.round(((monthlyDebts + instalment) / monthlyIncome) * 100);
   if (percentage <= COMFORTABLE_DEBT_PERCENTAGE) return { percentage, level: 'low' };

@@ -17,7 +17,7 @@ export function html(strings, ...values) {
   return new Markup(strings.map((text, index) => text + serializeValue(values[index])).join(''));
 }
 
-export const POINTS_PER_INCH = 72;
+const POINTS_PER_INCH = 72;
 export const CSS_PIXELS_PER_INCH = 96;
 export const LETTER_PORTRAIT = { width: 612, height: 792 };
 export const LETTER_LANDSCAPE = { width: 792, height: 612 };

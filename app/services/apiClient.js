@@ -22,7 +22,7 @@ export function setCredentials(nextCredentials) {
   credentials = nextCredentials;
 }
 
-export function getAuthorizationHeaders() {
+function getAuthorizationHeaders() {
   return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
 }
 

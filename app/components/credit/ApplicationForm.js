@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { applicationSchema, EMPLOYMENT_TYPES, financesSchema } from '../../domai
 import { formatPesos } from '../../domain/money';
 import { useSubmitApplication } from '../../hooks/credit';
 import { useDraftAutosave, useValidatedForm } from '../../hooks/forms';
+import { PrivacyPolicyLink } from '../account/PrivacyPolicyLink';
 import { Button, Card, Column, PageIntro, SectionHeader } from '../base';
 import { CheckboxField, ChoiceField, MoneyField, NumberField } from '../forms';
 import { Screen } from '../navigation';
@@ -16,7 +16,6 @@ import { DebtRatio } from './DebtRatio';
 
 export function ApplicationForm({ lenders, defaultValues, onDraftChange, onSubmitted }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const toast = useToast();
   const { notifications } = useDevice();
   const submitApplication = useSubmitApplication();
@@ -66,12 +65,7 @@ export function ApplicationForm({ lenders, defaultValues, onDraftChange, onSubmi
           name="credit_bureau_consent"
           label={t('credit.form.creditBureauConsent')}
         />
-        <Button
-          variant="link"
-          isCompact
-          label={t('account.readPrivacyPolicy')}
-          onPress={() => navigation.navigate('PrivacyPolicy')}
-        />
+        <PrivacyPolicyLink />
       </Card>
     </Screen>
   );

@@ -15,27 +15,27 @@ export function InstalmentEstimate({ price }) {
   if (!loan) return null;
 
   return (
-    <Row gap="sm">
-      <Column flex={1}>
-        <Text variant="label">
+    <Column>
+      <Row gap="sm">
+        <Text variant="label" flex={1}>
           {t('credit.estimate.instalment', { amount: formatPesos(calculateInstalment(loan)) })}
         </Text>
-        <Caption>
-          {t('credit.estimate.assumptions', {
-            downPayment: formatPercent((100 * (price - loan.amount)) / price),
-            termMonths: loan.termMonths,
-            rate: formatPercent(loan.monthlyRate, 1),
-          })}
-        </Caption>
-      </Column>
-      <Button
-        variant="link"
-        isCompact
-        label={t('credit.estimate.simulate')}
-        onPress={() =>
-          openRoute(navigation, 'Credit', { section: 'simulator', vehiclePrice: price })
-        }
-      />
-    </Row>
+        <Button
+          variant="link"
+          isCompact
+          label={t('credit.estimate.simulate')}
+          onPress={() =>
+            openRoute(navigation, 'Credit', { section: 'simulator', vehiclePrice: price })
+          }
+        />
+      </Row>
+      <Caption>
+        {t('credit.estimate.assumptions', {
+          downPayment: formatPercent((100 * (price - loan.amount)) / price),
+          termMonths: loan.termMonths,
+          rate: formatPercent(loan.monthlyRate, 1),
+        })}
+      </Caption>
+    </Column>
   );
 }

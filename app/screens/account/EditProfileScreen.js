@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWatch } from 'react-hook-form';
 
 import { MemberGate } from '../../components/account/MemberGate';
+import { PrivacyPolicyLink } from '../../components/account/PrivacyPolicyLink';
 import { Button, Column, PageIntro } from '../../components/base';
 import { CityField } from '../../components/catalog/CatalogFields';
 import { CheckboxField, ChoiceField, DiscardChangesGuard, TextField } from '../../components/forms';
@@ -86,18 +87,13 @@ function ProfileForm({ user, navigation }) {
         />
       )}
       {isFirstTime && (
-        <Column align="stretch">
+        <Column>
           <CheckboxField
             control={control}
             name="privacy_accepted"
             label={t('account.privacyConsent')}
           />
-          <Button
-            variant="link"
-            isCompact
-            label={t('account.readPrivacyPolicy')}
-            onPress={() => navigation.navigate('PrivacyPolicy')}
-          />
+          <PrivacyPolicyLink />
         </Column>
       )}
       <DiscardChangesGuard hasChanges={form.formState.isDirty && !form.isSubmitting} />

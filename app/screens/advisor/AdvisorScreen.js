@@ -6,10 +6,11 @@ import { StyleSheet } from 'react-native';
 
 import { NotificationBell } from '../../components/account/NotificationBell';
 import { QueueRow } from '../../components/advisor/QueueRow';
-import { Caption, Chip, ChipRow, Column, Heading } from '../../components/base';
+import { Caption, Column, Heading } from '../../components/base';
 import { EmptyState, PagedList } from '../../components/feedback';
 import { SearchInput } from '../../components/forms';
 import { Screen, TabHeader } from '../../components/navigation';
+import { SectionChips } from '../../components/navigation/SectionChips';
 import { useSession } from '../../context/SessionContext';
 import { spacing } from '../../design-system/tokens';
 import { QUEUE_FILTERS } from '../../domain/credit';
@@ -31,6 +32,11 @@ export function AdvisorScreen({ navigation }) {
     setSearchText('');
   }
 
+  function getFilterLabel(filter) {
+    const label = t(`credit.queue.filters.${filter}`);
+    return countsQuery.data ? `${label} · ${countsQuery.data[filter]}` : label;
+  }
+
   const title = (
     <Column flex={1}>
       <Heading>{t('credit.queue.title')}</Heading>
@@ -49,18 +55,13 @@ export function AdvisorScreen({ navigation }) {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <ChipRow>
-          {QUEUE_FILTERS.map((filter) => (
-            <Chip
-              key={filter}
-              label={[t(`credit.queue.filters.${filter}`), countsQuery.data?.[filter]]
-                .filter((part) => part !== undefined)
-                .join(' · ')}
-              isSelected={!search && filter === status}
-              onPress={() => selectStatus(filter)}
-            />
-          ))}
-        </ChipRow>
+        <SectionChips
+          labels={Object.fromEntries(
+            QUEUE_FILTERS.map((filter) => [filter, getFilterLabel(filter)]),
+          )}
+          section={search ? null : status}
+          onSelect={selectStatus}
+        />
       </Column>
       <PagedList
         key={status}

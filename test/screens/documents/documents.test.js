@@ -216,8 +216,8 @@ describe('set', () => {
   });
 
   test('a deletion waits for the upload in progress', async () => {
-    const upload = Promise.withResolvers();
-    server.onPost('/documents').reply(() => upload.promise);
+    let answerUpload;
+    server.onPost('/documents').reply(() => new Promise((resolve) => (answerUpload = resolve)));
     server.onDelete().reply(204);
     await renderDeviceSet(DocumentSetScreen);
     fireEvent.press(await screen.findByText('Guardar copia en mi cuenta'));
@@ -226,7 +226,7 @@ describe('set', () => {
     await waitFor(() => expect(server.history.post).toHaveLength(1));
     const earlyDeletionCount = server.history.delete.length;
 
-    upload.resolve([201, DOCUMENT_SET]);
+    answerUpload([201, DOCUMENT_SET]);
 
     await screen.findByText('Eliminamos los documentos.');
     expect([earlyDeletionCount, server.history.delete.length]).toEqual([0, 1]);
