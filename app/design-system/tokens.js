@@ -20,7 +20,6 @@ export const colors = {
   inverseBorder: '#4A4A4A',
   border: '#E8E8E8',
   inputBorder: '#B8B8B8',
-  scrim: 'rgba(0, 0, 0, 0.5)',
   photoScrim: 'rgba(0, 0, 0, 0.65)',
   black: '#000000',
   transparent: 'transparent',

@@ -1,4 +1,4 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function WelcomeHero() {
       <Tag
         isOnPhoto
         tone="success"
-        icon={BadgeCheck}
+        icon={TrendingDown}
         label={t('account.welcomeRating')}
         style={styles.rating}
       />
@@ -43,12 +43,12 @@ const styles = StyleSheet.create({
   bid: {
     ...shadows.floating,
     position: 'absolute',
-    top: '9%',
+    top: '12%',
     left: spacing.lg,
     padding: spacing.sm,
     paddingRight: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  rating: { ...shadows.floating, position: 'absolute', top: '30%', right: spacing.lg },
+  rating: { ...shadows.floating, position: 'absolute', top: '32%', right: spacing.lg },
 });

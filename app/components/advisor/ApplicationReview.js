@@ -90,7 +90,7 @@ export function ApplicationReview({ response, onRefresh }) {
           <Button
             variant="secondary"
             label={t('credit.review.take')}
-            isLoading={takeMutation.isPending}
+            isLoading={takeMutation.isPending || response.version < readVersion}
             onPress={takeApplication}
           />
         )}

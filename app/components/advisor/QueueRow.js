@@ -18,15 +18,17 @@ export function QueueRow({ response, onPress }) {
 
   return (
     <Card gap="sm" onPress={onPress}>
-      <Row align="flex-start">
-        <Column flex={1}>
-          <Text variant="bodyStrong">{application.full_name}</Text>
-          <Caption>
-            {application.id_type} {application.id_number} · {formatTimeAgo(response.created_at)}
-          </Caption>
-        </Column>
-        <ResponseStatusTag status={getDisplayStatus(response)} isForAdvisor />
-      </Row>
+      <Column>
+        <Row align="flex-start">
+          <Text variant="bodyStrong" flex={1}>
+            {application.full_name}
+          </Text>
+          <ResponseStatusTag status={getDisplayStatus(response)} isForAdvisor />
+        </Row>
+        <Caption>
+          {application.id_type} {application.id_number} · {formatTimeAgo(response.created_at)}
+        </Caption>
+      </Column>
       <Text variant="bodyMedium">
         {t('credit.amountOverTerm', {
           amount: formatPesos(application.amount),

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRequireMember } from '../../context/SignInContext';
+import { spacing } from '../../design-system/tokens';
 import { loanSchema } from '../../domain/credit';
 import { calculateEffectiveAnnualRate } from '../../domain/loan';
 import { formatPesos } from '../../domain/money';
@@ -107,4 +108,4 @@ export function Simulator({ form, vehiclePrice }) {
   );
 }
 
-const styles = StyleSheet.create({ inputs: { paddingBottom: 0 } });
+const styles = StyleSheet.create({ inputs: { paddingBottom: spacing.xs } });

@@ -16,15 +16,18 @@ export function DocumentSetCard({ documentSet, onPress }) {
       <Row>
         <Column flex={1}>
           <Text variant="bodyStrong">{getVehicleTitle(vehicle)}</Text>
-          <Caption>{`${formatPesos(price)} · ${formatDate(documentSet.generated_at)}`}</Caption>
+          <Caption numberOfLines={2}>
+            {t('documents.soldTo', { name: getPartyName(buyer) })}
+          </Caption>
         </Column>
         <PlateBadge plate={plate} />
       </Row>
       <Divider />
       <Row>
-        <Caption flex={1} numberOfLines={1}>
-          {t('documents.soldTo', { name: getPartyName(buyer) })}
-        </Caption>
+        <Column flex={1}>
+          <Text variant="captionStrong">{formatPesos(price)}</Text>
+          <Caption>{formatDate(documentSet.generated_at)}</Caption>
+        </Column>
         {documentSet.isBackedUp ? (
           <Tag tone="success" icon={CloudCheck} label={t('documents.inAccount')} />
         ) : (

@@ -2,7 +2,7 @@ export const account = {
   welcomeTitle: 'Buy and sell your vehicle with less risk',
   welcomeMessage: 'Cars and motorcycles across Colombia, from price to transfer.',
   welcomeBidder: 'Bidder #3',
-  welcomeRating: 'Fair price',
+  welcomeRating: 'Good price',
   benefits: {
     price: 'Prices with reasons',
     anonymity: 'Anonymous bids',

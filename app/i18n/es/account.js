@@ -2,7 +2,7 @@ export const account = {
   welcomeTitle: 'Compra y vende tu vehículo con menos riesgo',
   welcomeMessage: 'Carros y motos en toda Colombia, del precio al traspaso.',
   welcomeBidder: 'Oferente #3',
-  welcomeRating: 'Precio justo',
+  welcomeRating: 'Buen precio',
   benefits: {
     price: 'Precios con fundamento',
     anonymity: 'Ofertas anónimas',

@@ -15,7 +15,7 @@ import { formatPesos } from '../../domain/money';
 import { formatPercent, formatWholeNumber } from '../../domain/numbers';
 import { openRoute } from '../../navigation/openRoute';
 
-const AMOUNT_COLUMNS = ['principal', 'interest', 'balance'];
+const COLUMN_FLEX = { principal: 1, interest: 1, balance: 1.2 };
 
 export function PaymentScheduleScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -63,8 +63,8 @@ function ScheduleHeader({ loan }) {
         <Text variant="captionStrong" style={styles.month}>
           {t('credit.schedule.month')}
         </Text>
-        {AMOUNT_COLUMNS.map((column) => (
-          <Text key={column} variant="captionStrong" align="right" flex={1}>
+        {Object.entries(COLUMN_FLEX).map(([column, flex]) => (
+          <Text key={column} variant="captionStrong" align="right" flex={flex}>
             {t(`credit.${column}`)}
           </Text>
         ))}
@@ -79,12 +79,12 @@ function ScheduleRow({ row }) {
   return (
     <Row accessible role="group" aria-label={label} gap="xs" style={styles.row}>
       <Caption style={styles.month}>{row.month}</Caption>
-      {AMOUNT_COLUMNS.map((column) => (
+      {Object.entries(COLUMN_FLEX).map(([column, flex]) => (
         <Text
           key={column}
           variant={column === 'balance' ? 'label' : 'caption'}
           align="right"
-          flex={1}
+          flex={flex}
           numberOfLines={1}
           adjustsFontSizeToFit
         >

@@ -74,6 +74,17 @@ describe('form', () => {
     expect(await screen.findByText('Revisa el nombre y marca la casilla.')).toBeOnTheScreen();
   });
 
+  test('payment presets are not offered over typed terms', async () => {
+    await renderFormAt('terms');
+
+    fireEvent.changeText(
+      await screen.findByLabelText('Forma de pago'),
+      'Mitad hoy y mitad en marzo',
+    );
+
+    expect(screen.queryByText('Transferencia')).not.toBeOnTheScreen();
+  });
+
   test('Back opens the previous step', async () => {
     await renderFormAt('buyer');
     await screen.findByText('¿Quién compra?');
