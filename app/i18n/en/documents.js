@@ -223,6 +223,8 @@ export const documents = {
     name_not_confirmed: 'Check the name and tick the box.',
     same_party: 'The buyer and the seller cannot have the same ID.',
     invalid_pdf: 'A file is damaged. Open Correct details and generate them again.',
+    invalid_json: 'We could not read the details. Open Correct details and generate them again.',
+    file_too_large: 'A file is over 5 MB, so we cannot keep its copy. It is still on your phone.',
     document_limit_reached: 'Your account already holds 200 copies. Delete one to save this one.',
   },
 };

@@ -226,6 +226,9 @@ export const documents = {
     name_not_confirmed: 'Revisa el nombre y marca la casilla.',
     same_party: 'Quien compra y quien vende no pueden tener el mismo documento.',
     invalid_pdf: 'Un archivo está dañado. Entra a Corregir datos y genéralos de nuevo.',
+    invalid_json: 'No pudimos leer los datos. Entra a Corregir datos y genéralos de nuevo.',
+    file_too_large:
+      'Un archivo pesa más de 5 MB y no podemos guardar su copia. Sigue en tu teléfono.',
     document_limit_reached: 'Tu cuenta ya guarda 200 copias. Elimina alguna para guardar esta.',
   },
 };

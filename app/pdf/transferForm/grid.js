@@ -43,7 +43,11 @@ export const GRID_STYLES = `
 export const createTitle = (text, modifiers = '') => ({ text, className: `title ${modifiers}` });
 export const createLabel = (text, modifiers = '') => ({ text, className: `label ${modifiers}` });
 export const createText = (text, modifiers = '') => ({ text, className: modifiers });
-export const createValue = (text) => ({ text: String(text), className: 'value', isValue: true });
+export const createValue = (text, modifiers = '') => ({
+  text: String(text),
+  className: `value ${modifiers}`,
+  isValue: true,
+});
 export const createOption = (text, isMarked, modifiers = '') => ({
   text,
   className: `option ${modifiers}`,

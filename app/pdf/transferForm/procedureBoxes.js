@@ -159,8 +159,8 @@ function renderAlertBox({ lien, lien_creditor: creditor }) {
       optionEdges,
       labels.map((label, index) => createOption(index + 1, isMarked(label), 'open-top')),
     ),
-    renderCell([788, 612, 873, 623], createLabel('5  A FAVOR DE:', 'start')),
-    renderCell([788, 623, 873, 678], createValue(creditor ?? '')),
+    renderCell([788, 612, 873, 623], createLabel('5  A FAVOR DE:', 'start open-bottom')),
+    renderCell([788, 623, 873, 678], createValue(creditor ?? '', 'open-top')),
   ];
 }
 
