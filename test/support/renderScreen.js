@@ -41,7 +41,7 @@ export async function renderScreen(Component, { user, params, isOnline, isPushed
         onUnhandledAction={recordAction}
       >
         <View testID="screen-ready" />
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
           <Stack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
           <Stack.Screen name="PreviousScreen" listeners={{ focus: () => navigate('goBack') }}>
             {() => null}

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './unmountAfterEach';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
