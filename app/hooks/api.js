@@ -19,13 +19,22 @@ export function usePagedQuery({ fetchFirstPage, ...options }) {
 }
 
 /** A mutation that refetches the `resources` (query key roots) after it succeeds or is refused. */
-export function useApiMutation(sendRequest, resources = []) {
+export function useApiMutation(sendRequest, resources = [], { isBlocking = false } = {}) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables) => sendRequest(variables),
-    onSettled: (_, error) => {
+    onSettled: async (_, error) => {
       if (error?.code === 'no_connection') return;
-      resources.forEach((resource) => invalidateResource(queryClient, resource));
+      const refetches = resources.map((resource) => invalidateResource(queryClient, resource));
+      if (isBlocking && !error) await refetches[0];
     },
   });
+}
+
+/**
+ * A mutation that stays pending until the first of `resources` is refetched, so that on a slow
+ * connection its screen does not offer the finished action again.
+ */
+export function useBlockingMutation(sendRequest, resources) {
+  return useApiMutation(sendRequest, resources, { isBlocking: true });
 }

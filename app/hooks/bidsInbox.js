@@ -1,5 +1,5 @@
 import { acceptBid, declineBid, fetchInboxBids } from '../services/bidsInbox';
-import { useApiMutation, usePagedQuery } from './api';
+import { useBlockingMutation, usePagedQuery } from './api';
 import { DEAL_RESOURCES, useIntroductionMutation } from './introductions';
 
 export function useInboxBids(listingId) {
@@ -14,5 +14,5 @@ export function useAcceptBid() {
 }
 
 export function useDeclineBid() {
-  return useApiMutation(declineBid, ['bids', 'my-listings', 'listings']);
+  return useBlockingMutation(declineBid, ['bids', 'my-listings', 'listings']);
 }

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import * as consignments from '../services/consignments';
-import { useApiMutation, usePagedQuery } from './api';
+import { useBlockingMutation, usePagedQuery } from './api';
 
 const CHANGED_RESOURCES = ['consignments', 'my-listings', 'listings', 'dealer-offers'];
 // The server sends no live event to a visitor of the showroom.
@@ -34,22 +34,17 @@ export function useOperatorConsignments(status) {
 }
 
 export function useRequestConsignment() {
-  return useApiMutation(consignments.requestConsignment, CHANGED_RESOURCES);
+  return useBlockingMutation(consignments.requestConsignment, CHANGED_RESOURCES);
 }
 
 export function useCancelConsignment() {
-  return useApiMutation(consignments.cancelConsignment, CHANGED_RESOURCES);
+  return useBlockingMutation(consignments.cancelConsignment, CHANGED_RESOURCES);
 }
 
 export function useDecideConsignment() {
-  return useApiMutation(consignments.decideConsignment, CHANGED_RESOURCES);
+  return useBlockingMutation(consignments.decideConsignment, CHANGED_RESOURCES);
 }
 
-/** Stays pending until the list is refetched, so that no second move starts from a stale index. */
 export function useMoveInShowroom() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (move) => consignments.moveInShowroom(move),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ['consignments'] }),
-  });
+  return useBlockingMutation(consignments.moveInShowroom, ['consignments']);
 }

@@ -1,18 +1,14 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import * as dealerOffers from '../services/dealerOffers';
-import { useApiMutation, usePagedQuery } from './api';
+import { useBlockingMutation, usePagedQuery } from './api';
 import { DEAL_RESOURCES, useIntroductionMutation } from './introductions';
 
 const RESOURCE = 'dealer-offers';
 
-function getOptInQueryKey(listingId) {
-  return [RESOURCE, 'opt-in', listingId];
-}
-
 export function useDealerOptIn(listingId) {
   return useQuery({
-    queryKey: getOptInQueryKey(listingId),
+    queryKey: [RESOURCE, 'opt-in', listingId],
     queryFn: () => dealerOffers.fetchOptIn(listingId),
   });
 }
@@ -39,23 +35,12 @@ export function useFirmOffers(status) {
   });
 }
 
-/** Caches the response, so that the screen changes before the refetch ends. */
-function useOptInMutation(sendRequest) {
-  const queryClient = useQueryClient();
-  return useApiMutation(
-    async (listingId) => {
-      queryClient.setQueryData(getOptInQueryKey(listingId), await sendRequest(listingId));
-    },
-    [RESOURCE, 'my-listings'],
-  );
-}
-
 export function useEnableDealerOffers() {
-  return useOptInMutation(dealerOffers.enableDealerOffers);
+  return useBlockingMutation(dealerOffers.enableDealerOffers, [RESOURCE, 'my-listings']);
 }
 
 export function useDisableDealerOffers() {
-  return useOptInMutation(dealerOffers.disableDealerOffers);
+  return useBlockingMutation(dealerOffers.disableDealerOffers, [RESOURCE, 'my-listings']);
 }
 
 export function useChooseDealerOffer() {
@@ -67,9 +52,9 @@ export function useChooseDealerOffer() {
 }
 
 export function useSubmitDealerOffer() {
-  return useApiMutation(dealerOffers.submitOffer, [RESOURCE]);
+  return useBlockingMutation(dealerOffers.submitOffer, [RESOURCE]);
 }
 
 export function useWithdrawDealerOffer() {
-  return useApiMutation(dealerOffers.withdrawOffer, [RESOURCE]);
+  return useBlockingMutation(dealerOffers.withdrawOffer, [RESOURCE]);
 }

@@ -1,5 +1,5 @@
 import * as inquiries from '../services/inquiries';
-import { useApiMutation, usePagedQuery } from './api';
+import { useBlockingMutation, usePagedQuery } from './api';
 
 export function useOwnInquiries() {
   return usePagedQuery({
@@ -16,9 +16,9 @@ export function useOperatorInquiries({ isAnswered }) {
 }
 
 export function useCreateInquiry() {
-  return useApiMutation(inquiries.createInquiry, ['inquiries']);
+  return useBlockingMutation(inquiries.createInquiry, ['inquiries']);
 }
 
 export function useAnswerInquiry() {
-  return useApiMutation(inquiries.answerInquiry, ['inquiries']);
+  return useBlockingMutation(inquiries.answerInquiry, ['inquiries']);
 }

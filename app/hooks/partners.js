@@ -1,26 +1,17 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import * as partners from '../services/partners';
-import { useApiMutation, usePagedQuery } from './api';
-
-const OWN_APPLICATION_QUERY_KEY = ['partners', 'own-application'];
+import { useBlockingMutation, usePagedQuery } from './api';
 
 export function useOwnPartnerApplication() {
   return useQuery({
-    queryKey: OWN_APPLICATION_QUERY_KEY,
+    queryKey: ['partners', 'own-application'],
     queryFn: partners.fetchOwnApplication,
   });
 }
 
 export function useSubmitPartnerApplication() {
-  const queryClient = useQueryClient();
-  return useApiMutation(
-    async (values) => {
-      const application = await partners.submitApplication(values);
-      queryClient.setQueryData(OWN_APPLICATION_QUERY_KEY, { application });
-    },
-    ['partners'],
-  );
+  return useBlockingMutation(partners.submitApplication, ['partners']);
 }
 
 export function usePartnerApplications(status) {
@@ -38,11 +29,11 @@ export function usePartnerApplication(applicationId) {
 }
 
 export function useApprovePartnerApplication() {
-  return useApiMutation(partners.approveApplication, ['partners']);
+  return useBlockingMutation(partners.approveApplication, ['partners']);
 }
 
 export function useRejectPartnerApplication() {
-  return useApiMutation(partners.rejectApplication, ['partners']);
+  return useBlockingMutation(partners.rejectApplication, ['partners']);
 }
 
 export function usePartners() {
@@ -57,13 +48,13 @@ export function usePartner(partnerId) {
 }
 
 export function useChangePartnerAccess() {
-  return useApiMutation(partners.changePartnerAccess, ['partners', 'credit']);
+  return useBlockingMutation(partners.changePartnerAccess, ['partners', 'credit']);
 }
 
 export function useAddStaffMember() {
-  return useApiMutation(partners.addStaffMember, ['partners', 'credit']);
+  return useBlockingMutation(partners.addStaffMember, ['partners', 'credit']);
 }
 
 export function useRemoveStaffMember() {
-  return useApiMutation(partners.removeStaffMember, ['partners', 'credit']);
+  return useBlockingMutation(partners.removeStaffMember, ['partners', 'credit']);
 }

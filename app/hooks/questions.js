@@ -1,5 +1,5 @@
 import { answerQuestion, askQuestion, fetchQuestions } from '../services/questions';
-import { useApiMutation, usePagedQuery } from './api';
+import { useBlockingMutation, usePagedQuery } from './api';
 
 export function useQuestions(listingId) {
   return usePagedQuery({
@@ -9,9 +9,9 @@ export function useQuestions(listingId) {
 }
 
 export function useAskQuestion() {
-  return useApiMutation(askQuestion, ['questions']);
+  return useBlockingMutation(askQuestion, ['questions']);
 }
 
 export function useAnswerQuestion() {
-  return useApiMutation(answerQuestion, ['questions', 'my-listings']);
+  return useBlockingMutation(answerQuestion, ['questions', 'my-listings']);
 }

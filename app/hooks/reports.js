@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import * as reports from '../services/reports';
-import { useApiMutation, usePagedQuery } from './api';
+import { useApiMutation, useBlockingMutation, usePagedQuery } from './api';
 
 export function useReportListing() {
   return useApiMutation(reports.reportListing);
@@ -26,7 +26,7 @@ export function useReport(reportId) {
 }
 
 export function useDecideReport() {
-  return useApiMutation(reports.decideReport, ['reports', 'listings']);
+  return useBlockingMutation(reports.decideReport, ['reports', 'listings']);
 }
 
 export function useSuspendedUsers() {
@@ -37,5 +37,5 @@ export function useSuspendedUsers() {
 }
 
 export function useLiftSuspension() {
-  return useApiMutation(reports.liftSuspension, ['reports']);
+  return useBlockingMutation(reports.liftSuspension, ['reports']);
 }

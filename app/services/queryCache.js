@@ -25,7 +25,7 @@ export function createQueryClient() {
 
 /** Refetches the queries whose key starts with `resource`, or whose `meta.resources` names it. */
 export function invalidateResource(queryClient, resource) {
-  queryClient.invalidateQueries({
+  return queryClient.invalidateQueries({
     predicate: ({ queryKey, meta }) => [queryKey[0], ...(meta?.resources ?? [])].includes(resource),
   });
 }
