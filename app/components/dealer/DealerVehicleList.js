@@ -3,31 +3,23 @@ import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listActiveFilterGroups } from '../../domain/exploreFilters';
 import { useDealerListings } from '../../hooks/dealerOffers';
 import { ActiveFilterChips } from '../explore/ActiveFilterChips';
-import { FiltersSheet } from '../explore/FiltersSheet';
-import { SearchPill } from '../explore/SearchPill';
+import { ListingSearchBar } from '../explore/ListingSearchBar';
 import { EmptyState, PagedList } from '../feedback';
 import { DealerVehicleCard } from './DealerVehicleCard';
 import { OfferSheet } from './OfferSheet';
 
 export function DealerVehicleList({ listingSearch }) {
   const { t } = useTranslation();
-  const { search, setSearch, filters, setFilters, params, isNarrowed, clearSearch } = listingSearch;
+  const { filters, setFilters, params, isNarrowed, clearSearch } = listingSearch;
   const query = useDealerListings(params);
-  const [isFiltering, setIsFiltering] = useState(false);
   const [selectedListing, setSelectedListing] = useState(null);
   const emptyKey = `dealer.tab.empty.${isNarrowed ? 'filtered' : 'vehicles'}`;
 
   return (
     <>
-      <SearchPill
-        value={search}
-        onChangeText={setSearch}
-        filterCount={listActiveFilterGroups(filters).length}
-        onOpenFilters={() => setIsFiltering(true)}
-      />
+      <ListingSearchBar listingSearch={listingSearch} />
       <PagedList
         query={query}
         header={<ActiveFilterChips filters={filters} onChange={setFilters} />}
@@ -44,13 +36,6 @@ export function DealerVehicleList({ listingSearch }) {
           />
         }
       />
-      {isFiltering && (
-        <FiltersSheet
-          filters={filters}
-          onChange={setFilters}
-          onClose={() => setIsFiltering(false)}
-        />
-      )}
       {selectedListing && (
         <OfferSheet
           listing={selectedListing}

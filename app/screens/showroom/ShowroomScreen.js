@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlatGrid } from 'react-native-super-grid';
 
-import { Button, Caption, Column, IconButton, IconWell, Row, Text } from '../../components/base';
+import { Button, IconButton } from '../../components/base';
 import { EmptyState, PagedList } from '../../components/feedback';
+import { Banner } from '../../components/listings/Banner';
 import { Header, Screen } from '../../components/navigation';
 import { ShowroomSkeleton, ShowroomTile } from '../../components/showroom/ShowroomTile';
 import { useSession } from '../../context/SessionContext';
-import { colors, radii, spacing } from '../../design-system/tokens';
+import { spacing } from '../../design-system/tokens';
 import { useShowroom } from '../../hooks/consignments';
 import { openRoute } from '../../navigation/openRoute';
 
@@ -43,7 +44,13 @@ export function ShowroomScreen({ navigation }) {
         style={styles.grid}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         ListHeaderComponentStyle={styles.header}
-        header={<Banner />}
+        header={
+          <Banner
+            icon={Sparkles}
+            title={t('dealer.showroom.bannerTitle')}
+            message={t('dealer.showroom.bannerMessage')}
+          />
+        }
         renderItem={({ item }) => <ShowroomTile listing={item.listing} />}
         skeleton={<ShowroomSkeleton />}
         empty={
@@ -67,23 +74,9 @@ export function ShowroomScreen({ navigation }) {
   );
 }
 
-function Banner() {
-  const { t } = useTranslation();
-  return (
-    <Row style={styles.banner}>
-      <IconWell icon={Sparkles} tone="gradient" />
-      <Column flex={1}>
-        <Text variant="bodyStrong">{t('dealer.showroom.bannerTitle')}</Text>
-        <Caption>{t('dealer.showroom.bannerMessage')}</Caption>
-      </Column>
-    </Row>
-  );
-}
-
 // The grid puts its spacing on the outer edges too, so the padding only completes the gutter.
 const styles = StyleSheet.create({
   grid: { paddingTop: 0 },
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter - spacing.md },
   header: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
-  banner: { padding: spacing.md + 2, borderRadius: radii.card, backgroundColor: colors.brandTint },
 });
