@@ -16,9 +16,9 @@ export function ShowroomTile({ listing }) {
       onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
     >
       <Photo url={listing.thumbnail_url} style={styles.photo} />
-      <Text variant="captionStrong">{listing.title}</Text>
-      <Caption>{`${formatKm(listing.km)} · ${listing.city_name}`}</Caption>
       <Text variant="bodyStrong">{formatPesos(listing.asking_price)}</Text>
+      <Text variant="label">{listing.title}</Text>
+      <Caption>{`${formatKm(listing.km)} · ${listing.city_name}`}</Caption>
     </Touchable>
   );
 }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, PageIntro } from '../../components/base';
 import { QueryView } from '../../components/feedback';
 import { OwnVehicleRow } from '../../components/listings/OwnVehicleRow';
+import { VehicleRow } from '../../components/listings/VehicleRow';
 import { Screen } from '../../components/navigation';
 import { CancelConsignmentButton } from '../../components/showroom/CancelConsignmentButton';
 import { ConsignmentIntro } from '../../components/showroom/ConsignmentIntro';
@@ -16,24 +18,39 @@ import { useConsignmentOverview } from '../../hooks/consignments';
 // A rejected or cancelled request has no step: the seller starts again.
 const STEP_INDEX_BY_STATUS = { requested: 0, approved: 1, sold: 3 };
 
-export function ConsignmentScreen({ route }) {
+export function ConsignmentScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useConsignmentOverview(route.params.listingId);
   const overview = query.data;
   const hasProgress = overview?.consignment?.status in STEP_INDEX_BY_STATUS;
+  const isSold = overview?.consignment?.status === 'sold';
+
+  function renderFooter() {
+    if (isSold) {
+      return (
+        <Button
+          icon={FileText}
+          label={t('dealer.consignment.generateDocuments')}
+          onPress={() => navigation.navigate('DocumentForm')}
+        />
+      );
+    }
+    return (
+      overview?.is_for_sale &&
+      !hasProgress && <RequestConsignmentButton listing={overview.listing} />
+    );
+  }
+
   return (
-    <Screen
-      title={t('dealer.consignment.title')}
-      onRefresh={query.refetch}
-      footer={
-        overview?.is_for_sale &&
-        !hasProgress && <RequestConsignmentButton listing={overview.listing} />
-      }
-    >
+    <Screen title={t('dealer.consignment.title')} onRefresh={query.refetch} footer={renderFooter()}>
       <QueryView query={query}>
         {() => (
           <>
-            <OwnVehicleRow listing={overview.listing} />
+            {isSold ? (
+              <VehicleRow vehicle={overview.listing} />
+            ) : (
+              <OwnVehicleRow listing={overview.listing} />
+            )}
             {hasProgress ? <Progress overview={overview} /> : <RequestIntro overview={overview} />}
           </>
         )}
@@ -84,14 +101,7 @@ function Progress({ overview: { consignment, listing } }) {
           onPress={() => navigation.navigate('Showroom')}
         />
       )}
-      {status === 'sold' ? (
-        <Button
-          label={t('dealer.consignment.generateDocuments')}
-          onPress={() => navigation.navigate('DocumentForm')}
-        />
-      ) : (
-        <CancelConsignmentButton consignmentId={consignment.id} />
-      )}
+      {status !== 'sold' && <CancelConsignmentButton consignmentId={consignment.id} />}
     </>
   );
 }

@@ -47,6 +47,15 @@ describe('Consignment', () => {
     expect(screen.getByRole('button', { name: 'Solicitar consignación' })).toBeEnabled();
   });
 
+  test('a closed sale leads to the documents', async () => {
+    const consignment = createConsignment({ status: 'sold', sale_price: 39_000_000 });
+    const { navigate } = await renderConsignment({ consignment, isForSale: false });
+
+    await pressButton('Generar documentos');
+
+    expect(navigate).toHaveBeenCalledWith('DocumentForm', undefined);
+  });
+
   test('a listing that is not for sale has no request button', async () => {
     await renderConsignment({ isForSale: false });
 
