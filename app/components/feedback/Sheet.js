@@ -12,6 +12,8 @@ import { SheetScrollView } from './SheetScrollView';
 export const IsInSheetContext = createContext(false);
 
 const TALL_SNAP_POINTS = ['92%'];
+// Without an axis, the sheet's drag cancels a horizontal scroll inside it on Android.
+const DRAG_THRESHOLD = [-8, 8];
 
 /**
  * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={...} />}`.
@@ -79,6 +81,8 @@ export function Sheet({ title, onClose, isTall = false, children }) {
       accessibilityLabel={null}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
+      activeOffsetY={DRAG_THRESHOLD}
+      failOffsetX={DRAG_THRESHOLD}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top + spacing.sm}
