@@ -1,6 +1,7 @@
 import './reactNativeWebGaps';
 
 import { createRecordingNotifications } from '../recordingNotifications';
+import { addressBar } from './addressBar';
 import { documentFiles } from './documentFiles';
 import { HtmlPreview } from './HtmlPreview';
 import { network } from './network';
@@ -9,6 +10,7 @@ import { tokenStore } from './tokenStore';
 
 /** Stand-ins for the adapters of app/device. */
 export const device = {
+  addressBar,
   documentFiles,
   HtmlPreview,
   network,
