@@ -6,7 +6,7 @@ from django.db import transaction
 from django.test import override_settings
 
 from dev.seed import seed_database
-from dev.seed.pictures import load_pictures
+from dev.seed.photos import load_photo_contents
 from trato.catalog.starter.loader import load_starter_catalog
 from trato.marketplace.models import Bid, Introduction, Listing
 from trato.notifications.models import Notification
@@ -60,7 +60,7 @@ def test_sample_photos_of_the_model_are_used_in_order(monkeypatch, tmp_path):
     (tmp_path / "mazda-cx-5_1.jpg").write_bytes(b"first")
     (tmp_path / "mazda-cx-50_1.jpg").write_bytes(b"another model")
 
-    pictures = load_pictures(model_name="Mazda CX-5", illustration_name="suv-red")
+    pictures = load_photo_contents(model_name="Mazda CX-5", illustration_name="suv-red")
 
     assert pictures == [b"first", b"second"]
 
@@ -68,6 +68,6 @@ def test_sample_photos_of_the_model_are_used_in_order(monkeypatch, tmp_path):
 def test_model_without_sample_photos_gets_two_illustration_views(monkeypatch, tmp_path):
     monkeypatch.setenv("SAMPLE_PHOTO_DIRECTORY", str(tmp_path))
 
-    pictures = load_pictures(model_name="Mazda CX-5", illustration_name="suv-red")
+    pictures = load_photo_contents(model_name="Mazda CX-5", illustration_name="suv-red")
 
     assert len(set(pictures)) == 2

@@ -5,7 +5,7 @@ from dev.seed.dealers import seed_dealers
 from dev.seed.deals import seed_deals
 from dev.seed.listings import seed_listings
 from dev.seed.moderation import seed_moderation
-from dev.seed.notifications import settle_notifications
+from dev.seed.notifications import mark_notifications_delivered
 from dev.seed.users import seed_users
 
 
@@ -17,4 +17,4 @@ def seed_database() -> None:
     seed_dealers()
     seed_credit()
     seed_moderation()
-    settle_notifications()
+    mark_notifications_delivered()

@@ -1,13 +1,12 @@
 """Invented lenders, and applications in every status."""
 
-from datetime import timedelta
 from decimal import Decimal
 from typing import Any
 
-import time_machine
 from django.utils import timezone
 
 from dev.logins import get_or_create_login
+from dev.seed.tables import rewind_clock_by
 from trato.accounts.models import Partner, User
 from trato.credit.api.applicant import CONSENT_VERSIONS
 from trato.credit.models import CreditApplication, LenderResponse
@@ -50,17 +49,17 @@ def seed_credit() -> None:
 
 def seed_buyer_history(*, camila: User, paola: User, ricardo: User) -> None:
     buyer = User.objects.get(email="comprador@trato.example")
-    with travel_back(days=120):
+    with rewind_clock_by(days=120):
         cancelled = submit_application(buyer, 80_000_000, 72, "employee", 6_000_000, 600_000)
         applications.cancel_application(user=buyer, application_id=cancelled.id)
-    with travel_back(days=75):
+    with rewind_clock_by(days=75):
         expired = submit_application(buyer, 65_000_000, 60, "employee", 6_000_000, 600_000)
         send_answer(expired, paola, "rejected", REJECTION)
-    with travel_back(days=44):
+    with rewind_clock_by(days=44):
         expire_inactive_applications()
-    with travel_back(days=2):
+    with rewind_clock_by(days=2):
         current = submit_application(buyer, 50_000_000, 60, "employee", 6_400_000, 600_000)
-    with travel_back(days=1):
+    with rewind_clock_by(days=1):
         send_approval(current, camila, monthly_rate="1.40")
         send_approval(current, ricardo, monthly_rate="1.62")
         send_answer(current, paola, "needsInfo", QUESTION)
@@ -75,7 +74,7 @@ def seed_advisor_queue(*, camila: User, esteban: User) -> None:
             id_number=f"10{index + 31}48172{index}",
             phone=f"+57300000041{index}",
         )
-        with travel_back(hours=3 + 9 * index):
+        with rewind_clock_by(hours=3 + 9 * index):
             submitted.append(submit_application(user, *finances))
 
     *_, taken, replied, chosen, rejected, questioned = submitted
@@ -99,10 +98,6 @@ def create_advisor(full_name: str, partner_name: str, *, number: int) -> User:
         role=User.Role.ADVISOR,
         partner_name=partner_name,
     )
-
-
-def travel_back(**duration: int) -> time_machine.travel:
-    return time_machine.travel(timezone.now() - timedelta(**duration))
 
 
 def submit_application(user: User, *finances: Any) -> CreditApplication:

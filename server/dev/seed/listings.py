@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from dev.logins import get_or_create_login
 from dev.seed.events import replay_events
-from dev.seed.pictures import load_pictures
+from dev.seed.photos import load_photo_contents
 from dev.seed.tables import Row, build_email, get_user, get_vehicle_model, read_rows, rewind_clock
 from trato.catalog.models import City
 from trato.marketplace.services.listings import create_listing
@@ -48,8 +48,10 @@ def _create_price_references() -> None:
 def _create_sample_listing(row: Row, today: date) -> None:
     seller = get_user(row["seller"])
     model = get_vehicle_model(row)
-    pictures = load_pictures(model_name=model.full_name, illustration_name=row["illustration"])
-    photos = [create_photo(owner=seller, file=ContentFile(picture)) for picture in pictures]
+    contents = load_photo_contents(
+        model_name=model.full_name, illustration_name=row["illustration"]
+    )
+    photos = [create_photo(owner=seller, file=ContentFile(content)) for content in contents]
     create_listing(
         seller=seller,
         photo_ids=[photo.id for photo in photos],

@@ -8,7 +8,7 @@ from trato.notifications.models import Notification
 UNREAD_PERIOD = timedelta(days=2)
 
 
-def settle_notifications() -> None:
+def mark_notifications_delivered() -> None:
     """Mark the outbox as delivered, so that seeding sends nothing, and older rows as read."""
     Notification.objects.filter(next_attempt_at__isnull=False).update(
         next_attempt_at=None, delivered_at=F("created_at")

@@ -35,4 +35,8 @@ def get_vehicle_model(row: Row) -> VehicleModel:
 
 def rewind_clock(row: Row) -> AbstractContextManager[object]:
     """Set the clock back by the row's `days_ago`, so that the services date what they write."""
-    return time_machine.travel(timezone.now() - timedelta(days=float(row["days_ago"])))
+    return rewind_clock_by(days=float(row["days_ago"]))
+
+
+def rewind_clock_by(**duration: float) -> AbstractContextManager[object]:
+    return time_machine.travel(timezone.now() - timedelta(**duration))

@@ -1,20 +1,14 @@
-import re
 from typing import Any
 
 from rest_framework import serializers
 
+from trato.accounts.id_numbers import normalize_id_number, validate_id_number
 from trato.accounts.models import Partner, User
 from trato.catalog.fields import CatalogIdField
 from trato.catalog.models import City
 from trato.catalog.serializers import CitySerializer
 from trato.core.errors import InvalidFieldError
 from trato.core.fields import ContactField, PhoneField
-
-ID_NUMBER_PATTERNS = {
-    "CC": re.compile(r"[0-9]{5,10}"),
-    "CE": re.compile(r"[0-9]{5,10}"),
-    "PAS": re.compile(r"[A-Z0-9]{5,16}"),
-}
 
 
 class PartnerSerializer(serializers.ModelSerializer[Partner]):
@@ -84,12 +78,6 @@ class ProfileSerializer(serializers.Serializer[Any]):
                 code="privacy_not_accepted",
                 detail="privacy_accepted must be true.",
             )
-        id_number = re.sub(r"[\s.,'-]", "", attrs["id_number"]).upper()
-        pattern = ID_NUMBER_PATTERNS[attrs["id_type"]]
-        if not pattern.fullmatch(id_number):
-            raise InvalidFieldError(
-                field="id_number",
-                code="invalid_id_number",
-                detail=f"id_number must match {pattern.pattern} for id_type {attrs['id_type']}.",
-            )
+        id_number = normalize_id_number(attrs["id_number"])
+        validate_id_number(id_type=attrs["id_type"], id_number=id_number)
         return {**attrs, "id_number": id_number, "full_name": " ".join(attrs["full_name"].split())}

@@ -19,7 +19,7 @@ def save_make(*, make: Make, name: str, aliases: list[str]) -> Make:
     list(Make.objects.select_for_update(no_key=True).order_by("id").values_list("id"))
     for other_make in Make.objects.exclude(id=make.id):
         if shared_keys := get_make_keys(make) & get_make_keys(other_make):
-            raise _create_duplicate_error(name, shared_keys, other_make.name)
+            raise _build_duplicate_error(name, shared_keys, other_make.name)
     make.save()
     return make
 
@@ -46,7 +46,7 @@ def save_vehicle_model(
     )
     for sibling in siblings.exclude(id=model.id):
         if shared_keys := get_model_keys(model) & get_model_keys(sibling):
-            raise _create_duplicate_error(name, shared_keys, sibling.name)
+            raise _build_duplicate_error(name, shared_keys, sibling.name)
     model.save()
     return model
 
@@ -71,7 +71,7 @@ def save_rate(
     return rate
 
 
-def _create_duplicate_error(name: str, shared_keys: set[str], owner_name: str) -> InvalidFieldError:
+def _build_duplicate_error(name: str, shared_keys: set[str], owner_name: str) -> InvalidFieldError:
     field = "name" if any(map(get_name_key(name).endswith, shared_keys)) else "aliases"
     return InvalidFieldError(
         field=field, code="duplicate_catalog_name", detail=f"{field} already names {owner_name}."

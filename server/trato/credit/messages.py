@@ -45,7 +45,7 @@ APPLICATION_EXPIRED = NotificationTemplate(
         en="30 days passed with no activity. You can send a new one whenever you like.",
     ),
 )
-LENDER_LEFT = NotificationTemplate(
+LENDER_DEACTIVATED = NotificationTemplate(
     category=Category.CREDIT,
     title=LocalizedText(es="{lender} ya no está en Trato", en="{lender} is no longer on Trato"),
     body=LocalizedText(

@@ -8,24 +8,24 @@ from trato.core.scheduling import periodic_task
 from trato.credit.models import CreditApplication
 from trato.credit.selectors import list_inactive_applications, list_undelivered_responses
 from trato.credit.services.closing import expire_application
-from trato.credit.services.delivery import announce_to_advisors
+from trato.credit.services.delivery import notify_lender_advisors
 from trato.notifications.models import Notification
 
 
 @periodic_task(timedelta(minutes=1))
-def announce_to_new_advisors() -> None:
+def notify_new_advisors() -> None:
     """Notify advisors who joined an unreachable lender after the application was sent."""
-    announcements = Notification.objects.filter(
+    notifications = Notification.objects.filter(
         user=OuterRef("id"), lender_responses=OuterRef(OuterRef("id"))
     )
     new_advisors = User.objects.filter(
-        ~Exists(announcements), partner=OuterRef("partner_id"), suspended_at=None
+        ~Exists(notifications), partner=OuterRef("partner_id"), suspended_at=None
     )
     open_applications = CreditApplication.objects.filter(status=CreditApplication.Status.OPEN)
     for response in list_undelivered_responses().filter(Exists(new_advisors)):
         with transaction.atomic():
             if open_applications.select_for_update().filter(id=response.application_id).first():
-                announce_to_advisors(response)
+                notify_lender_advisors(response)
 
 
 @periodic_task(timedelta(minutes=10))

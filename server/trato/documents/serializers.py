@@ -1,16 +1,15 @@
-import re
 from typing import Any
 
 from rest_framework import serializers
 
-from trato.accounts.serializers import ID_NUMBER_PATTERNS
+from trato.accounts.id_numbers import COMPANY_ID_TYPE, validate_id_number
+from trato.accounts.models import User
 from trato.catalog.constants import MIN_YEAR
 from trato.catalog.vehicle_limits import MAX_KM
 from trato.core.errors import InvalidFieldError
 from trato.core.fields import MoneyField, StrictIntegerField
 from trato.documents.fields import IsoDateField, JsonPartSerializer, PdfField
 
-PARTY_ID_NUMBER_PATTERNS = {**ID_NUMBER_PATTERNS, "NIT": re.compile(r"[0-9]{9,10}")}
 VEHICLE_CLASSES = (
     "car",
     "suv",
@@ -39,24 +38,18 @@ def _require_fields(attrs: dict[str, Any], names: list[str], *, condition: str) 
 
 
 class IdentifiedSerializer(serializers.Serializer[Any]):
-    id_type = serializers.ChoiceField(list(PARTY_ID_NUMBER_PATTERNS))
+    id_type = serializers.ChoiceField([*User.IdType.values, COMPANY_ID_TYPE])
     id_number = serializers.CharField(max_length=16)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        pattern = PARTY_ID_NUMBER_PATTERNS[attrs["id_type"]]
-        if not pattern.fullmatch(attrs["id_number"]):
-            raise InvalidFieldError(
-                field="id_number",
-                code="invalid_id_number",
-                detail=f"id_number must match {pattern.pattern} for id_type {attrs['id_type']}.",
-            )
+        validate_id_number(id_type=attrs["id_type"], id_number=attrs["id_number"])
         return attrs
 
 
 class DocumentPersonSerializer(IdentifiedSerializer):
     """A company's legal representative, or a third person who acts as agent."""
 
-    id_type = serializers.ChoiceField(list(ID_NUMBER_PATTERNS))
+    id_type = serializers.ChoiceField(User.IdType.values)
     full_name = serializers.CharField(max_length=80)
 
 
@@ -75,7 +68,7 @@ class DocumentPartySerializer(IdentifiedSerializer):
     phone = serializers.RegexField(r"^\+[0-9]{7,15}$")
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["id_type"] == "NIT":
+        if attrs["id_type"] == COMPANY_ID_TYPE:
             names = ["company_name", "representative"]
         else:
             names = ["given_names", "first_surname"]

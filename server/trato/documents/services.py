@@ -72,7 +72,7 @@ def erase_user_documents(*, user: User) -> None:
 
 
 def _delete_with_files(document_sets: Iterable[DocumentSet]) -> None:
-    """Files go after commit, so that a rollback never leaves a row without them."""
+    """Files are deleted after commit, so that a rollback never leaves a row without them."""
     paths: list[str] = []
     for document_set in document_sets:
         paths += map(document_set.get_file_path, DocumentKind)

@@ -9,12 +9,10 @@ from trato.catalog.models import RegulatoryRate
 from trato.credit.selectors import count_undelivered_responses, list_active_lenders
 from trato.marketplace.models import Introduction, Listing
 from trato.marketplace.models.introduction import OPEN_INTRODUCTION_STATUSES
-from trato.marketplace.selectors.consignments import (
-    VEHICLE_RELATIONS,
-    count_pending_consignments,
-    count_pending_inquiries,
-)
+from trato.marketplace.selectors.consignments import count_pending_consignments
+from trato.marketplace.selectors.inquiries import count_pending_inquiries
 from trato.marketplace.selectors.public_listings import REFERENCE_PRICES
+from trato.marketplace.selectors.relations import VEHICLE_RELATIONS
 from trato.moderation.models import PartnerApplication, Report
 from trato.pricing.models import PriceReference
 

@@ -39,7 +39,7 @@ def delete_account(create_client, django_capture_on_commit_callbacks):
     return delete_through_api
 
 
-def leave_personal_data_everywhere(user, client):
+def create_personal_data(user, client):
     client.post("/auth/request", {"contact": user.email})
     own_listing = ListingFactory(seller=user, description=SIGNATURE)
     PhotoFactory(owner=user, listing=own_listing, image=ContentFile(SIGNATURE, "photo.jpg"))
@@ -71,7 +71,7 @@ def find_personal_data(storage_directory):
 
 
 def test_no_table_or_file_keeps_personal_data(user, create_client, delete_account, tmp_path):
-    leave_personal_data_everywhere(user, create_client(user))
+    create_personal_data(user, create_client(user))
     assert len(find_personal_data(tmp_path)) == 11
 
     delete_account(user)

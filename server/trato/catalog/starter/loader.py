@@ -1,4 +1,8 @@
-"""The catalog that a new database starts with, read from the CSV files of this package."""
+"""The catalog that a new database starts with, read from the CSV files of this package.
+
+Migration 0002 runs this module, so neither it nor the files may change what they insert.
+docs/importing.md says how to ship a catalog change.
+"""
 
 import csv
 from pathlib import Path
@@ -6,6 +10,8 @@ from pathlib import Path
 from django.apps.registry import Apps
 
 from trato.catalog.constants import MIN_YEAR, OTHER_CITY_NAME, OTHER_MAKE_NAME, OTHER_MODEL_NAME
+
+DATA_DIRECTORY = Path(__file__).parent
 
 
 def load_starter_catalog(apps: Apps) -> None:
@@ -66,7 +72,7 @@ def _load_cities(apps: Apps) -> None:
 
 
 def _read_rows(file_name: str) -> list[dict[str, str]]:
-    with Path(__file__).with_name(file_name).open(encoding="utf-8", newline="") as file:
+    with (DATA_DIRECTORY / file_name).open(encoding="utf-8", newline="") as file:
         return list(csv.DictReader(file))
 
 

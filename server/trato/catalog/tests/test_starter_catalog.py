@@ -1,3 +1,4 @@
+import hashlib
 from collections import Counter
 
 import pytest
@@ -5,12 +6,23 @@ from django.db.models import F
 
 from trato.catalog.models import City, Make, VehicleModel
 from trato.catalog.names import get_make_keys, get_model_keys
+from trato.catalog.starter import loader
 
 pytestmark = pytest.mark.usefixtures("starter_catalog")
 
 
 def find_duplicates(values):
     return [value for value, count in Counter(values).items() if count > 1]
+
+
+def test_files_are_those_that_the_migration_shipped_with():
+    """A migrated database never rereads the files. Ship a change as a new data migration."""
+    paths = sorted(loader.DATA_DIRECTORY.glob("*.csv"))
+    text = "".join(path.read_text(encoding="utf-8") for path in paths)
+
+    assert hashlib.sha256(text.encode()).hexdigest() == (
+        "94a7e041cad1933b2e8e053ab4b23ace0e5e5181bf398d6273c2c08849048366"
+    )
 
 
 def test_every_make_and_vehicle_type_has_an_other_model():

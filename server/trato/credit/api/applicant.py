@@ -11,9 +11,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from trato.accounts.authentication import get_user
+from trato.accounts.models import Partner
 from trato.accounts.permissions import IsMember, IsMemberOrReadOnly
 from trato.core.errors import InvalidFieldError
 from trato.core.fields import MoneyField
+from trato.core.pagination import SinglePagePagination
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body
 from trato.credit import selectors
@@ -24,11 +26,6 @@ from trato.credit.services import applications
 # Versions of the consent text in the app that are still accepted.
 CONSENT_VERSIONS = ("2027-01",)
 MAX_LENDER_COUNT = 200
-
-
-class LenderListSerializer(serializers.Serializer[Any]):
-    next = serializers.CharField(allow_null=True)
-    results = fields.LenderSerializer(many=True)
 
 
 class CreditApplicationInputSerializer(serializers.Serializer[Any]):
@@ -121,14 +118,16 @@ def serialize_application(request: Request, application_id: UUID) -> dict[str, A
     return CreditApplicationSerializer(application).data
 
 
-class LenderListView(APIView):
-    permission_classes = (AllowAny,)
+class LenderListView(ListAPIView[Partner]):
+    """Every active lender in one page, because the consent text names them all."""
 
-    @extend_schema(responses=LenderListSerializer)
-    def get(self, request: Request) -> Response:
-        """Every active lender in one page, because the consent text names them all."""
-        page = {"next": None, "results": selectors.list_active_lenders()}
-        return Response(LenderListSerializer(page).data)
+    permission_classes = (AllowAny,)
+    serializer_class = fields.LenderSerializer
+    pagination_class = SinglePagePagination
+    filter_backends = ()
+
+    def get_queryset(self) -> QuerySet[Partner]:
+        return selectors.list_active_lenders()
 
 
 class ApplicationCollectionView(ListAPIView[CreditApplication]):

@@ -1,4 +1,4 @@
-"""What an applicant does."""
+"""The applicant's changes to an application."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -16,7 +16,7 @@ from trato.credit import messages
 from trato.credit.models import CreditApplication, LenderResponse
 from trato.credit.selectors import list_active_lenders, list_inactive_applications
 from trato.credit.services.closing import close_application, expire_application, revoke_application
-from trato.credit.services.delivery import announce_to_advisors
+from trato.credit.services.delivery import notify_lender_advisors
 from trato.credit.services.events import notify_responsible_advisors, publish_application_change
 from trato.credit.services.locking import lock_application, lock_response
 from trato.credit.services.responses import save_response_status
@@ -62,7 +62,7 @@ def submit_application(
         credit_bureau_consent=credit_bureau_consent,
     )
     for lender in lenders:
-        announce_to_advisors(application.responses.create(partner=lender))
+        notify_lender_advisors(application.responses.create(partner=lender))
     publish_application_change(application)
     return application
 

@@ -1,4 +1,4 @@
-"""How an application ends. The caller holds the application's lock."""
+"""Closes an application. The caller holds the application's lock."""
 
 from django.db.models import QuerySet
 
@@ -45,13 +45,13 @@ def expire_application(application: CreditApplication) -> None:
 
 def revoke_application(application: CreditApplication) -> None:
     """Cancel the application and end every lender's access, decided or not."""
-    taken_responses = list(
+    assigned_responses = list(
         application.responses.filter(is_withdrawn=False, advisor__isnull=False).exclude(
             status=LenderResponse.Status.REJECTED
         )
     )
     close_application(application, CreditApplication.Status.CANCELLED)
     withdraw_responses(application.responses.all())
-    for response in taken_responses:
+    for response in assigned_responses:
         response.is_withdrawn = True
         notify_responsible_advisors(response, messages.APPLICATION_CANCELLED)

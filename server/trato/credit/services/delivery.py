@@ -11,7 +11,7 @@ from trato.notifications.models import Notification
 from trato.notifications.service import notify_users
 
 
-def announce_to_advisors(response: LenderResponse) -> None:
+def notify_lender_advisors(response: LenderResponse) -> None:
     """Write one outbox row for each advisor of the lender who has none for `response` yet."""
     advisors = list_advisors(response.partner_id).exclude(
         id__in=response.notifications.values("user_id")

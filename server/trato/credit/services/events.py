@@ -1,4 +1,4 @@
-"""Who hears of a change to an application."""
+"""Live events and notifications for a change to an application."""
 
 from uuid import UUID
 
@@ -29,7 +29,7 @@ def notify_applicant(
 
 
 def notify_responsible_advisors(response: LenderResponse, template: NotificationTemplate) -> None:
-    """Notify the advisor who took the row, or all of the lender's advisors if none has."""
+    """Notify the row's assigned advisor, or all of the lender's advisors if it has none."""
     notify_users(
         [response.advisor] if response.advisor else list_advisors(response.partner_id),
         template,

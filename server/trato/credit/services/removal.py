@@ -1,4 +1,4 @@
-"""What ends when a user, an advisor or a lender leaves. Call these after any listing lock."""
+"""Credit changes for a removed user, advisor or lender. Call them after any listing lock."""
 
 from django.db import transaction
 from django.db.models import F, QuerySet
@@ -60,7 +60,7 @@ def withdraw_lender_responses(*, partner: Partner) -> None:
     withdraw_responses(pending_responses)
     for application in applications:
         close_if_answered(application)
-        notify_applicant(application, messages.LENDER_LEFT, lender=partner.name)
+        notify_applicant(application, messages.LENDER_DEACTIVATED, lender=partner.name)
         publish_application_change(application)
 
 

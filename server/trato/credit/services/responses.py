@@ -1,4 +1,4 @@
-"""What an advisor does."""
+"""An advisor's changes to a lender response."""
 
 from decimal import Decimal
 from typing import Any

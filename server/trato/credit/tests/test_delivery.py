@@ -4,7 +4,7 @@ from django.utils import timezone
 from trato.accounts.tests.factories import AdvisorFactory, OperatorFactory
 from trato.core.events import get_partner_topic, get_user_topic
 from trato.credit.selectors import count_undelivered_responses
-from trato.credit.tasks import announce_to_new_advisors
+from trato.credit.tasks import notify_new_advisors
 from trato.credit.tests.factories import (
     LenderFactory,
     LenderResponseFactory,
@@ -94,8 +94,8 @@ def test_advisor_who_joins_an_unreachable_lender_is_notified_once(applicant_clie
     submit_application(applicant_client)
     advisor = AdvisorFactory(partner=lender)
 
-    announce_to_new_advisors()
-    announce_to_new_advisors()
+    notify_new_advisors()
+    notify_new_advisors()
 
     assert [n.title for n in advisor.notifications.all()] == ["Nueva solicitud de crédito"]
 
@@ -106,7 +106,7 @@ def test_cancelled_application_is_not_announced_to_a_new_advisor(applicant_clien
     applicant_client.post(f"/credit/applications/{application['id']}/cancel")
     AdvisorFactory(partner=lender)
 
-    announce_to_new_advisors()
+    notify_new_advisors()
 
     assert not Notification.objects.exists()
 

@@ -35,13 +35,13 @@ class BidSerializer(serializers.ModelSerializer[Bid]):
 
 class BidListingSerializer(VehicleSummarySerializer):
     class Meta(VehicleSummarySerializer.Meta):
-        fields = (  # type: ignore[assignment]
+        fields = (
             *VehicleSummarySerializer.Meta.fields,
             "is_in_showroom",
             "min_bid_amount",
             "max_bid_amount",
         )
-        read_only_fields = fields  # type: ignore[assignment]
+        read_only_fields = fields
 
 
 class OwnBidSerializer(BidSerializer):

@@ -16,7 +16,7 @@ from rest_framework.views import APIView
 from trato.accounts.authentication import get_user
 from trato.accounts.permissions import IsDealer, IsMember
 from trato.core.rate_limits import enforce_rate_limit
-from trato.marketplace.api import dealer_desk
+from trato.marketplace.api import dealer_staff
 from trato.marketplace.api.introduction_serializers import IntroductionSerializer
 from trato.marketplace.api.introductions import render_introduction
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
@@ -35,7 +35,7 @@ class DealerOptInSerializer(serializers.Serializer[Listing]):
     available_at = serializers.DateTimeField(source="dealer_offers_available_at", allow_null=True)
 
 
-class ReceivedDealerOfferSerializer(dealer_desk.DealerOfferSerializer):
+class ReceivedDealerOfferSerializer(dealer_staff.DealerOfferSerializer):
     partner_name = serializers.CharField(source="partner.name")
     introduction_id = serializers.UUIDField(source="introduction.id", allow_null=True)
 
@@ -61,7 +61,7 @@ class DealerOptInView(APIView):
         return Response(DealerOptInSerializer(listing, context={"request": request}).data)
 
 
-class ListingDealerOffersView(ListAPIView[DealerOffer], dealer_desk.OfferSubmissionView):
+class ListingDealerOffersView(ListAPIView[DealerOffer], dealer_staff.OfferSubmissionView):
     """The seller lists the offers; a dealer submits one."""
 
     serializer_class = ReceivedDealerOfferSerializer

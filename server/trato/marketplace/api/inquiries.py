@@ -17,7 +17,7 @@ from trato.core.requests import parse_body, parse_query
 from trato.marketplace.api.contact import UserContactSerializer
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import Inquiry
-from trato.marketplace.selectors.consignments import list_inquiries, list_own_inquiries
+from trato.marketplace.selectors.inquiries import list_inquiries, list_own_inquiries
 from trato.marketplace.services.inquiries import answer_inquiry, create_inquiry
 
 

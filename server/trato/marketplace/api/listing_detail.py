@@ -15,20 +15,13 @@ from trato.marketplace.api.listing_cards import (
     calculate_guide_prices,
     calculate_price_rating,
 )
+from trato.marketplace.api.photos import PublicPhotoSerializer
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
-from trato.marketplace.models import Listing, Photo
+from trato.marketplace.models import Listing
+from trato.marketplace.models.vehicle import LEGAL_DECLARATION_FIELD_NAMES
 from trato.marketplace.selectors.public_listings import get_listing_detail
 from trato.pricing.rating import PriceRating
 from trato.pricing.serializers import BandPricesSerializer
-
-
-class PublicPhotoSerializer(serializers.ModelSerializer[Photo]):
-    url = serializers.FileField(source="image")
-    thumbnail_url = serializers.FileField(source="thumbnail")
-
-    class Meta:
-        model = Photo
-        fields = ("url", "thumbnail_url")
 
 
 class PublicLegalDeclarationSerializer(serializers.ModelSerializer[Listing]):
@@ -36,13 +29,7 @@ class PublicLegalDeclarationSerializer(serializers.ModelSerializer[Listing]):
 
     class Meta:
         model = Listing
-        fields = (
-            "has_lien",
-            "has_unpaid_fines",
-            "has_unpaid_taxes",
-            "soat_expires_on",
-            "roadworthiness_expires_on",
-        )
+        fields = LEGAL_DECLARATION_FIELD_NAMES
         read_only_fields = fields
 
 

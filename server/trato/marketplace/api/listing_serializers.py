@@ -15,6 +15,7 @@ from trato.core.fields import MoneyField, StrictIntegerField
 from trato.marketplace.api.photos import PhotoSerializer
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import Consignment, Introduction, Listing
+from trato.marketplace.models.vehicle import LEGAL_DECLARATION_FIELD_NAMES
 from trato.marketplace.plates import PlateField
 
 MAX_PHOTO_COUNT = 10
@@ -141,10 +142,6 @@ class OwnListingDetailSerializer(OwnListingSerializer):
             "description",
             "photos",
             "price_band",
-            "has_lien",
-            "has_unpaid_fines",
-            "has_unpaid_taxes",
-            "soat_expires_on",
-            "roadworthiness_expires_on",
+            *LEGAL_DECLARATION_FIELD_NAMES,
         )
         read_only_fields = fields

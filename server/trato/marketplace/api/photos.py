@@ -20,13 +20,18 @@ class PhotoUploadSerializer(serializers.Serializer[Any]):
     file = serializers.FileField()
 
 
-class PhotoSerializer(serializers.ModelSerializer[Photo]):
+class PublicPhotoSerializer(serializers.ModelSerializer[Photo]):
     url = serializers.FileField(source="image")
     thumbnail_url = serializers.FileField(source="thumbnail")
 
     class Meta:
         model = Photo
-        fields = ("id", "url", "thumbnail_url")
+        fields: tuple[str, ...] = ("url", "thumbnail_url")
+
+
+class PhotoSerializer(PublicPhotoSerializer):
+    class Meta(PublicPhotoSerializer.Meta):
+        fields = ("id", *PublicPhotoSerializer.Meta.fields)
 
 
 class PhotoUploadView(APIView):

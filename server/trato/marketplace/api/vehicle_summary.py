@@ -2,9 +2,6 @@ from rest_framework import serializers
 
 from trato.marketplace.models import Listing
 
-# The `select_related` paths that VehicleSummarySerializer reads.
-VEHICLE_SUMMARY_RELATIONS = ("model__make", "city")
-
 
 class VehicleSummarySerializer(serializers.ModelSerializer[Listing]):
     """The public facts that identify a listing inside another resource."""
@@ -14,7 +11,7 @@ class VehicleSummarySerializer(serializers.ModelSerializer[Listing]):
 
     class Meta:
         model = Listing
-        fields = (
+        fields: tuple[str, ...] = (
             "id",
             "title",
             "status",

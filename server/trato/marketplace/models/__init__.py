@@ -1,8 +1,9 @@
 from trato.marketplace.models.bid import Bid
 from trato.marketplace.models.checklist import CompletedStep
-from trato.marketplace.models.consignment import Consignment, Inquiry
+from trato.marketplace.models.consignment import Consignment
 from trato.marketplace.models.dealer_offer import DealerOffer
 from trato.marketplace.models.favourite import Favourite
+from trato.marketplace.models.inquiry import Inquiry
 from trato.marketplace.models.introduction import Introduction
 from trato.marketplace.models.listing import Listing
 from trato.marketplace.models.photo import Photo

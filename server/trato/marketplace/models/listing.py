@@ -96,12 +96,14 @@ class Listing(BaseModel, Vehicle, LegalDeclaration):
     @property
     def is_eligible_for_dealer_offers(self) -> bool:
         available_at = self.dealer_offers_available_at
-        has_waited = available_at is not None and available_at <= timezone.now()
-        return has_waited and self.is_for_sale and not self.is_in_showroom
+        is_delay_elapsed = available_at is not None and available_at <= timezone.now()
+        return is_delay_elapsed and self.is_for_sale and not self.is_in_showroom
 
 
 FOR_SALE_STATUSES = (Listing.Status.ACTIVE, Listing.Status.PAUSED)
 
+# The statuses of the `listing_plate_unique` constraint.
+PLATE_RESERVING_STATUSES = (*FOR_SALE_STATUSES, Listing.Status.OFFER_ACCEPTED)
 IS_OPEN_TO_DEALERS = Q(
     dealer_offers_enabled=True, status__in=FOR_SALE_STATUSES, is_in_showroom=False
 )

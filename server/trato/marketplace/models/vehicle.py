@@ -49,3 +49,6 @@ class LegalDeclaration(models.Model):
 
     class Meta:
         abstract = True
+
+
+LEGAL_DECLARATION_FIELD_NAMES = tuple(field.name for field in LegalDeclaration._meta.fields)

@@ -1,9 +1,7 @@
 from django.db.models import QuerySet
 
-from trato.accounts.models import User
-from trato.marketplace.models import Consignment, Inquiry, Listing
-
-VEHICLE_RELATIONS = ("listing__model__make", "listing__city")
+from trato.marketplace.models import Consignment, Listing
+from trato.marketplace.selectors.relations import VEHICLE_RELATIONS
 
 # Requests are a queue, the showroom has the operator's order, and the rest are a history.
 ORDERING_BY_STATUS: dict[str, str] = {
@@ -30,21 +28,5 @@ def find_latest_consignment(listing: Listing) -> Consignment | None:
     return listing.consignments.order_by("created_at").last()
 
 
-def list_own_inquiries(author: User) -> QuerySet[Inquiry]:
-    return author.inquiries.select_related(*VEHICLE_RELATIONS).order_by("-created_at")
-
-
-def list_inquiries(*, is_answered: bool) -> QuerySet[Inquiry]:
-    return (
-        Inquiry.objects.filter(answered_at__isnull=not is_answered)
-        .select_related(*VEHICLE_RELATIONS, "author")
-        .order_by("-created_at" if is_answered else "created_at")
-    )
-
-
 def count_pending_consignments() -> int:
     return list_consignments(status=Consignment.Status.REQUESTED).count()
-
-
-def count_pending_inquiries() -> int:
-    return list_inquiries(is_answered=False).count()

@@ -5,6 +5,7 @@ from django.shortcuts import get_object_or_404
 
 from trato.accounts.models import User
 from trato.marketplace.models import Introduction, Listing
+from trato.marketplace.selectors.relations import VEHICLE_RELATIONS
 
 
 def list_visible_introductions(user: User) -> QuerySet[Introduction]:
@@ -28,8 +29,7 @@ def select_details(introductions: QuerySet[Introduction]) -> QuerySet[Introducti
     )
     return (
         introductions.select_related(
-            "listing__model__make",
-            "listing__city",
+            *VEHICLE_RELATIONS,
             "seller__city",
             "buyer__city",
             "dealer_offer__partner",

@@ -7,11 +7,8 @@ from django.shortcuts import get_object_or_404
 
 from trato.accounts.models import User
 from trato.marketplace.models import Consignment, Introduction, Listing, Question
-from trato.marketplace.models.listing import FOR_SALE_STATUSES
+from trato.marketplace.models.listing import PLATE_RESERVING_STATUSES
 from trato.marketplace.selectors.dealer_offers import list_open_dealer_offers
-
-# The statuses of the `listing_plate_unique` constraint.
-PLATE_RESERVING_STATUSES = (*FOR_SALE_STATUSES, Listing.Status.OFFER_ACCEPTED)
 
 
 @dataclass(frozen=True)
@@ -44,7 +41,7 @@ def get_own_listing(seller: User, listing_id: UUID) -> Listing:
 
 
 def get_plate_availability(*, seller: User, plate: str) -> PlateAvailability:
-    """A draft reserves no plate, but its own seller is led back to it."""
+    """A draft reserves no plate, but is returned as `own_listing_id` to its seller."""
     listings = Listing.objects.filter(
         Q(status__in=PLATE_RESERVING_STATUSES) | Q(status=Listing.Status.DRAFT, seller=seller),
         plate=plate,

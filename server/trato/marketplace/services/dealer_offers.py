@@ -45,7 +45,7 @@ def submit_dealer_offer(
         return repeated_offer
     expire_dealer_offers(listing, firm_offers)
     offer = listing.dealer_offers.create(partner=partner, author=dealer, **terms)
-    _announce_to_seller(listing, offer, messages.NEW_DEALER_OFFER)
+    _notify_seller(listing, offer, messages.NEW_DEALER_OFFER)
     return offer
 
 
@@ -63,7 +63,7 @@ def withdraw_dealer_offer(*, dealer: User, offer_id: UUID) -> DealerOffer:
         offer.status = DealerOffer.Status.EXPIRED
         offer.is_withdrawn = True
         offer.save(update_fields=["status", "is_withdrawn"])
-        _announce_to_seller(listing, offer, messages.DEALER_OFFER_WITHDRAWN)
+        _notify_seller(listing, offer, messages.DEALER_OFFER_WITHDRAWN)
     return offer
 
 
@@ -103,9 +103,7 @@ def expire_offers_across_listings(offers: QuerySet[DealerOffer]) -> None:
             expire_dealer_offers(lock_listing(listing_id), offers.filter(listing_id=listing_id))
 
 
-def _announce_to_seller(
-    listing: Listing, offer: DealerOffer, template: NotificationTemplate
-) -> None:
+def _notify_seller(listing: Listing, offer: DealerOffer, template: NotificationTemplate) -> None:
     notify_users(
         [listing.seller],
         template,

@@ -10,7 +10,7 @@ from trato.accounts.models import User
 from trato.accounts.selectors import list_operators
 from trato.core.errors import ConflictError
 from trato.core.events import OPERATORS_TOPIC, get_user_topic, publish_event
-from trato.marketplace.messages import consignments as messages
+from trato.marketplace.messages import inquiries as messages
 from trato.marketplace.models import Inquiry, Listing
 from trato.marketplace.services.locking import lock_listing
 from trato.notifications.service import Target, notify_users
@@ -54,11 +54,6 @@ def answer_inquiry(*, inquiry_id: UUID, answer: str) -> Inquiry:
     notify_users([inquiry.author], messages.INQUIRY_ANSWERED, target, vehicle=inquiry.listing.title)
     _publish_inquiry_change(inquiry)
     return inquiry
-
-
-def delete_author_inquiries(author: User) -> None:
-    author.inquiries.all().delete()
-    publish_event(topics=[OPERATORS_TOPIC], resource="inquiries")
 
 
 def _publish_inquiry_change(inquiry: Inquiry) -> None:

@@ -48,7 +48,7 @@ def close_introduction(*, user: User, introduction_id: UUID) -> None:
     if introduction.status != Introduction.Status.CLOSED:
         change_status(introduction, Introduction.Status.CLOSED, INTRODUCTION_TRANSITIONS)
         change_status(introduction.listing, Listing.Status.SOLD, LISTING_TRANSITIONS)
-        _announce_outcome(introduction, messages.INTRODUCTION_CLOSED, actor=user)
+        _notify_of_outcome(introduction, messages.INTRODUCTION_CLOSED, actor=user)
 
 
 @transaction.atomic
@@ -101,7 +101,7 @@ def fail_locked_introduction(introduction: Introduction, *, actor: User | None =
     change_status(
         introduction, Introduction.Status.FAILED, INTRODUCTION_TRANSITIONS, next_reminder_at=None
     )
-    _announce_outcome(introduction, messages.INTRODUCTION_FAILED, actor=actor)
+    _notify_of_outcome(introduction, messages.INTRODUCTION_FAILED, actor=actor)
 
 
 def lock_introduction(user: User, introduction_id: UUID) -> Introduction:
@@ -130,7 +130,7 @@ def notify_parties(
     )
 
 
-def _announce_outcome(
+def _notify_of_outcome(
     introduction: Introduction, template: NotificationTemplate, *, actor: User | None
 ) -> None:
     notify_parties(introduction, template, actor=actor)

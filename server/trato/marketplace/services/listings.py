@@ -18,8 +18,13 @@ from trato.marketplace.plates import get_plate_vehicle_type
 from trato.marketplace.public_text import validate_public_text
 from trato.marketplace.selectors.dealer_offers import list_open_dealer_offers
 from trato.marketplace.selectors.own_listings import get_plate_availability
+from trato.marketplace.services.bids import list_open_bids
 from trato.marketplace.services.closing import cancel_open_consignment, end_open_offers
-from trato.marketplace.services.events import publish_dealer_listing_change, publish_listing_change
+from trato.marketplace.services.events import (
+    publish_bid_change,
+    publish_dealer_listing_change,
+    publish_listing_change,
+)
 from trato.marketplace.services.favourites import notify_price_drop
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.photos import set_listing_photos
@@ -71,8 +76,7 @@ def update_listing(
     if is_draft and listing.asking_price is not None:
         _publish_draft(listing)
     notify_price_drop(listing, previous_price=previous_price)
-    publish_dealer_listing_change(listing)
-    publish_listing_change(listing)
+    _publish_seller_change(listing)
     return listing
 
 
@@ -119,8 +123,14 @@ def _set_pause_status(seller: User, listing_id: UUID, status: Listing.Status) ->
     listing = lock_listing(listing_id, seller=seller)
     if listing.status != status:
         change_status(listing, status, PAUSE_TRANSITIONS)
-        publish_listing_change(listing)
-        publish_dealer_listing_change(listing)
+        _publish_seller_change(listing)
+
+
+def _publish_seller_change(listing: Listing) -> None:
+    """My Bids and the dealers' list also show the listing's price and status."""
+    publish_listing_change(listing)
+    publish_dealer_listing_change(listing)
+    publish_bid_change(listing, list_open_bids(listing).values_list("bidder_id", flat=True))
 
 
 def _save_fields(listing: Listing, fields: dict[str, Any]) -> None:

@@ -3,8 +3,9 @@ import pytest
 from tests.helpers import get_error
 from trato.accounts.tests.factories import OperatorFactory, UserFactory
 from trato.marketplace.models import Inquiry
-from trato.marketplace.selectors.consignments import count_pending_inquiries
-from trato.marketplace.services.inquiries import answer_inquiry, delete_author_inquiries
+from trato.marketplace.selectors.inquiries import count_pending_inquiries
+from trato.marketplace.services.erasure import erase_marketplace_data
+from trato.marketplace.services.inquiries import answer_inquiry
 from trato.marketplace.tests.dealer_factories import ApprovedConsignmentFactory, InquiryFactory
 from trato.marketplace.tests.factories import ListingFactory
 
@@ -123,10 +124,10 @@ def test_pending_count_excludes_answered_inquiries():
     assert count_pending_inquiries() == 2
 
 
-def test_delete_author_inquiries_keeps_other_authors():
+def test_erasure_keeps_inquiries_of_other_authors():
     inquiry, other_inquiry = InquiryFactory.create_batch(2)
 
-    delete_author_inquiries(inquiry.author)
+    erase_marketplace_data(user=inquiry.author)
 
     assert list(Inquiry.objects.all()) == [other_inquiry]
 

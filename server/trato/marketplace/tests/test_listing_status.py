@@ -1,3 +1,5 @@
+from unittest import mock
+
 import pytest
 
 from tests.helpers import get_error, list_notification_titles
@@ -26,6 +28,15 @@ def test_pause_keeps_bids(listing, client):
     body = client.post(f"/me/listings/{listing.id}/pause").json()
 
     assert (body["status"], body["bid_count"]) == ("paused", 1)
+
+
+def test_pause_refreshes_lists_of_bidders(listing, client):
+    bid = create_bid(listing)
+
+    with mock.patch("trato.marketplace.services.listings.publish_bid_change") as publish_bid_change:
+        client.post(f"/me/listings/{listing.id}/pause")
+
+    assert list(publish_bid_change.call_args.args[1]) == [bid.bidder_id]
 
 
 def test_repeated_pause_succeeds(listing, client):

@@ -15,11 +15,14 @@ from trato.accounts.models import User
 from trato.accounts.permissions import IsOperator
 from trato.core.requests import parse_body, parse_query
 from trato.marketplace.api.listing_cards import calculate_guide_prices
-from trato.marketplace.api.listing_detail import PublicPhotoSerializer
+from trato.marketplace.api.photos import PublicPhotoSerializer
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import Listing
 from trato.moderation import selectors
-from trato.moderation.api.common import DecisionReasonSerializer, OperatorAccountSerializer
+from trato.moderation.api.shared_serializers import (
+    DecisionReasonSerializer,
+    OperatorAccountSerializer,
+)
 from trato.moderation.models import Report
 from trato.moderation.services import report_decisions as services
 from trato.moderation.services.suspensions import lift_suspension

@@ -1,4 +1,3 @@
-import re
 from typing import Any
 from uuid import UUID
 
@@ -13,6 +12,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from trato.accounts.authentication import get_user
+from trato.accounts.id_numbers import COMPANY_ID_TYPE, ID_NUMBER_PATTERNS, normalize_id_number
 from trato.accounts.models import Partner
 from trato.accounts.permissions import IsMemberOrReadOnly, IsOperator
 from trato.catalog.fields import CatalogIdField
@@ -21,7 +21,10 @@ from trato.catalog.serializers import CitySerializer
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body, parse_query
 from trato.moderation import selectors
-from trato.moderation.api.common import DecisionReasonSerializer, OperatorAccountSerializer
+from trato.moderation.api.shared_serializers import (
+    DecisionReasonSerializer,
+    OperatorAccountSerializer,
+)
 from trato.moderation.models import MAX_TEXT_LENGTH, PartnerApplication
 from trato.moderation.services import partner_applications as services
 
@@ -37,8 +40,8 @@ class PartnerApplicationFormSerializer(serializers.Serializer[Any]):
         return " ".join(company_name.split())
 
     def validate_tax_id(self, tax_id: str) -> str:
-        digits = re.sub(r"[\s.,'-]", "", tax_id)
-        if not re.fullmatch(r"[0-9]{9,10}", digits):
+        digits = normalize_id_number(tax_id)
+        if not ID_NUMBER_PATTERNS[COMPANY_ID_TYPE].fullmatch(digits):
             raise serializers.ValidationError(
                 "tax_id must have 9 or 10 digits.", code="invalid_tax_id"
             )

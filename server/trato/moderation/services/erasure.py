@@ -6,7 +6,7 @@ from trato.moderation.models import Report
 
 
 @transaction.atomic
-def erase_moderation_data(user: User) -> None:
+def erase_moderation_data(*, user: User) -> None:
     """Delete what the user wrote and what others wrote about them. Call it after any listing lock.
 
     Their reports on other listings stay, with the category and the outcome alone.

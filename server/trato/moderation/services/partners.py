@@ -47,7 +47,7 @@ def add_staff_member(*, operator: User, partner_id: UUID, contact: str) -> None:
 
 @transaction.atomic
 def remove_staff_member(*, partner_id: UUID, user_id: UUID) -> None:
-    """Expire the dealer offers that the user wrote, and hand their credit requests back."""
+    """Expire the dealer offers that the user wrote, and unassign their lender responses."""
     partner = get_object_or_404(Partner, id=partner_id)
     user = lock_account(user_id)
     if user.partner_id != partner.id:

@@ -14,12 +14,12 @@ from trato.accounts.models import User
 from trato.core.errors import ConflictError
 from trato.core.events import OPERATORS_TOPIC, publish_event
 from trato.core.transitions import change_status
-from trato.marketplace.selectors.own_listings import PLATE_RESERVING_STATUSES
+from trato.marketplace.models.listing import PLATE_RESERVING_STATUSES
 from trato.marketplace.services.locking import lock_listing
+from trato.marketplace.services.removal import take_down_locked_listing
 from trato.marketplace.services.targets import get_listing_target
 from trato.moderation.messages import reports as messages
 from trato.moderation.models import REPORT_TRANSITIONS, Report
-from trato.moderation.services.market_removal import take_down_locked_listing
 from trato.moderation.services.suspensions import suspend_user
 from trato.notifications.service import Target, notify_users
 

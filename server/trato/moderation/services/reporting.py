@@ -12,7 +12,7 @@ from trato.accounts.selectors import list_operators
 from trato.core.errors import ConflictError
 from trato.core.events import OPERATORS_TOPIC, publish_event
 from trato.marketplace.models import Listing
-from trato.marketplace.selectors.own_listings import PLATE_RESERVING_STATUSES
+from trato.marketplace.models.listing import PLATE_RESERVING_STATUSES
 from trato.marketplace.selectors.public_listings import list_visible_listings
 from trato.marketplace.services.locking import lock_listing
 from trato.moderation.messages import reports as messages

@@ -7,9 +7,9 @@ from trato.accounts.models import User
 from trato.core.errors import ConflictError
 from trato.core.events import OPERATORS_TOPIC, publish_event
 from trato.credit.services.removal import cancel_open_application, release_advisor_responses
+from trato.marketplace.services.removal import remove_user_from_market
 from trato.moderation.messages import reports as messages
 from trato.moderation.services.accounts import lock_account, publish_account_change
-from trato.moderation.services.market_removal import remove_user_from_market
 from trato.notifications.service import Target, notify_users
 
 

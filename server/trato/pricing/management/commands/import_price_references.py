@@ -96,7 +96,7 @@ class Command(ImportCommand):
         )
         if unmatched:
             self.stdout.write("Unmatched models with the most rows:")
-        for name, count in Counter(map(_describe_miss, unmatched)).most_common(
+        for name, count in Counter(map(_describe_mismatch, unmatched)).most_common(
             REPORTED_MODEL_COUNT
         ):
             self.stdout.write(f"  {count:>4}  {name}")
@@ -109,10 +109,10 @@ def _describe_trim(match: TrimMatch) -> str:
 def _describe_result(match: TrimMatch) -> str:
     if match.model is None:
         return "unmatched"
-    return match.model.full_name if match.prices_by_year else _describe_miss(match)
+    return match.model.full_name if match.prices_by_year else _describe_mismatch(match)
 
 
-def _describe_miss(match: TrimMatch) -> str:
+def _describe_mismatch(match: TrimMatch) -> str:
     if match.model is None:
         return " ".join([match.trim.make_name, *match.trim.line.split()[:1]])
     model = match.model

@@ -1,4 +1,4 @@
-"""Takes a listing, or everything that a user has open, off the market."""
+"""Ends a listing, or everything that a user has open, regardless of open introductions."""
 
 from uuid import UUID
 
@@ -6,7 +6,7 @@ from trato.accounts.models import User
 from trato.marketplace.models import DealerOffer, Listing
 from trato.marketplace.models.bid import OPEN_BID_STATUSES
 from trato.marketplace.models.introduction import OPEN_INTRODUCTION_STATUSES
-from trato.marketplace.selectors.own_listings import PLATE_RESERVING_STATUSES
+from trato.marketplace.models.listing import PLATE_RESERVING_STATUSES
 from trato.marketplace.services.bids import withdraw_open_bids
 from trato.marketplace.services.closing import expire_dealer_offers
 from trato.marketplace.services.introductions import fail_locked_introduction

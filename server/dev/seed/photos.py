@@ -1,4 +1,4 @@
-"""A sample listing's pictures: photos from SAMPLE_PHOTO_DIRECTORY, or else an illustration."""
+"""A sample listing's photos: files from SAMPLE_PHOTO_DIRECTORY, or else an illustration."""
 
 import os
 from functools import cache
@@ -13,7 +13,7 @@ ILLUSTRATION_DIRECTORY = Path(__file__).parent / "illustrations"
 CLOSE_UP_BOX = (20, 180, 820, 780)
 
 
-def load_pictures(*, model_name: str, illustration_name: str) -> list[bytes]:
+def load_photo_contents(*, model_name: str, illustration_name: str) -> list[bytes]:
     return _read_sample_photos(model_name) or _build_illustration_views(illustration_name)
 
 
