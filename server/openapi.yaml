@@ -608,7 +608,7 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
   /credit/lenders:
     get:
-      operationId: credit_lenders_retrieve
+      operationId: credit_lenders_list
       description: Every active lender in one page, because the consent text names
         them all.
       tags:
@@ -621,7 +621,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/LenderList'
+                $ref: '#/components/schemas/PaginatedLenderList'
           description: ''
         4XX:
           description: Error
@@ -6735,19 +6735,6 @@ components:
       - id
       - lender
       - next_attempt_at
-    LenderList:
-      type: object
-      properties:
-        next:
-          type: string
-          nullable: true
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/Lender'
-      required:
-      - next
-      - results
     LenderResponse:
       type: object
       description: A lender's answer, as the applicant sees it.
@@ -8583,6 +8570,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/LenderDelivery'
+    PaginatedLenderList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lender'
     PaginatedListingCardList:
       type: object
       required:

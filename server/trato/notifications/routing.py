@@ -1,5 +1,9 @@
+from typing import Any
+
 from django.urls import path
 
 from trato.notifications.consumers import LiveEventConsumer
 
-websocket_urlpatterns = [path("live", LiveEventConsumer.as_asgi())]  # type: ignore[arg-type]
+# Django's stubs accept only HTTP views in `path`.
+live_application: Any = LiveEventConsumer.as_asgi()
+websocket_urlpatterns: list[Any] = [path("live", live_application)]
