@@ -21,12 +21,13 @@ def enforce_rate_limit(*, scope: str, subject: object) -> None:
     window_end = (now // window_seconds + 1) * window_seconds
     key = salted_hmac(scope, f"{subject}:{window_end}", algorithm="sha256").hexdigest()
 
+    counter_below_limit = RateLimitCounter.objects.filter(key=key, request_count__lt=max_count)
+    if counter_below_limit.update(request_count=F("request_count") + 1):
+        return
+    # The window has no counter yet, or its counter is at the limit.
     counter = RateLimitCounter(key=key, expires_at=datetime.fromtimestamp(window_end, UTC))
     RateLimitCounter.objects.bulk_create([counter], ignore_conflicts=True)
-    updated_count = RateLimitCounter.objects.filter(key=key, request_count__lt=max_count).update(
-        request_count=F("request_count") + 1
-    )
-    if not updated_count:
+    if not counter_below_limit.update(request_count=F("request_count") + 1):
         raise Throttled(wait=window_end - now)
 
 
