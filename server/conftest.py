@@ -4,9 +4,12 @@ from django.core.management import call_command
 from rest_framework.test import APIClient
 
 from dev.fakes import InMemoryNotificationService
+from tests.deployment import Deployment
 from trato.accounts.tokens import create_token
 from trato.catalog.starter.loader import load_starter_catalog
 from trato.marketplace.selectors.search import load_search_catalog
+
+pytest.register_assert_rewrite("tests.faults.invariants")
 
 
 @pytest.fixture(scope="session")
@@ -49,6 +52,12 @@ def create_client(db):
         return APIClient(headers={"Authorization": f"Bearer {create_token(user)}"})
 
     return create_signed_in_client
+
+
+@pytest.fixture
+def deployment(transactional_db, tmp_path):
+    with Deployment(tmp_path) as running_deployment:
+        yield running_deployment
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+import redis
 
 django_stubs_ext.monkeypatch()
 
@@ -95,7 +96,13 @@ DATABASES = {
     }
 }
 DATABASES["default"].setdefault("OPTIONS", {}).update(
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 5},
+    pool={
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 5,
+        # Ends the pool's exponential backoff, which would delay recovery from a long outage.
+        "reconnect_timeout": 5,
+    },
     # Requests read one page by index and join its lookups. Searching for a better join order
     # takes longer than the query, and so does JIT compilation. The page cost suits an SSD.
     options="-c lock_timeout=10s -c join_collapse_limit=1 -c jit=off -c random_page_cost=1.1",
@@ -136,7 +143,11 @@ REDIS_TIMEOUT_SECONDS = 0.5
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+        "CONFIG": {
+            # One retry, so that the first event after a Redis restart replaces its dead connection.
+            "hosts": [{"address": REDIS_URL, "retry_on_error": [redis.ConnectionError]}],
+            "prefix": REDIS_KEY_PREFIX,
+        },
     }
 }
 
@@ -144,6 +155,7 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
     "max_retries": 0,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None

@@ -1,14 +1,15 @@
 """Launches Trato from an empty database, through management commands and HTTP alone."""
 
 import re
-from io import BytesIO, StringIO
+from io import StringIO
 
 import pytest
 from django.core import mail
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.core.management import call_command
-from PIL import Image
 from rest_framework.test import APIClient
+
+from tests.helpers import create_jpeg
 
 
 def get_body(response):
@@ -64,9 +65,7 @@ def import_prices(directory):
 
 
 def upload_photo(client):
-    buffer = BytesIO()
-    Image.new("RGB", (400, 300), "red").save(buffer, "JPEG")
-    file = SimpleUploadedFile("kicks.jpg", buffer.getvalue())
+    file = SimpleUploadedFile("kicks.jpg", create_jpeg())
     return get_body(client.post("/photos", {"file": file}, format="multipart"))
 
 

@@ -1,7 +1,12 @@
 """JSON errors for requests that fail outside a DRF view."""
 
+import sys
+
+from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
 from rest_framework import exceptions, status
+
+from trato.core.errors import ServiceUnavailableError
 
 
 def render_error(error: exceptions.APIException) -> JsonResponse:
@@ -19,4 +24,5 @@ def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse
 
 
 def render_server_error(request: HttpRequest) -> JsonResponse:
-    return render_error(exceptions.APIException())
+    is_outage = isinstance(sys.exception(), OperationalError | InterfaceError)
+    return render_error(ServiceUnavailableError() if is_outage else exceptions.APIException())

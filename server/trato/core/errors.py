@@ -25,6 +25,12 @@ class BodyTooLargeError(exceptions.APIException):
     default_detail = "The request body exceeds the size limit."
 
 
+class LengthRequiredError(exceptions.APIException):
+    status_code = status.HTTP_411_LENGTH_REQUIRED
+    default_code = "length_required"
+    default_detail = "The request body needs a Content-Length header."
+
+
 class ServiceUnavailableError(exceptions.APIException):
     status_code = status.HTTP_503_SERVICE_UNAVAILABLE
     default_code = "service_unavailable"

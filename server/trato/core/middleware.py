@@ -4,7 +4,7 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 
 from trato.core.error_views import render_error
-from trato.core.errors import BodyTooLargeError
+from trato.core.errors import BodyTooLargeError, LengthRequiredError
 
 Handler = Callable[[HttpRequest], HttpResponse]
 
@@ -20,6 +20,9 @@ def limit_body_size(get_response: Handler) -> Handler:
             else settings.DATA_UPLOAD_MAX_MEMORY_SIZE
         )
         content_length = request.headers.get("Content-Length", "")
+        # Django would parse a chunked body as empty.
+        if not content_length and "Transfer-Encoding" in request.headers:
+            return render_error(LengthRequiredError())
         if content_length.isdecimal() and int(content_length) > max_size:
             return render_error(BodyTooLargeError(f"The request body exceeds {max_size} bytes."))
         return get_response(request)

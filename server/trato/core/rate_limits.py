@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
 from django.conf import settings
 from django.db.models import F
@@ -32,5 +33,13 @@ def enforce_rate_limit(*, scope: str, subject: object) -> None:
 
 
 def get_client_address(request: Request) -> str:
-    """Read X-Forwarded-For only as far as TRUSTED_PROXY_COUNT allows."""
-    return str(BaseThrottle().get_ident(request))
+    """Read X-Forwarded-For only as far as TRUSTED_PROXY_COUNT allows.
+
+    An IPv6 client controls a whole /64 network, so that network counts as its address.
+    """
+    address = str(BaseThrottle().get_ident(request))
+    try:
+        ipv6_address = IPv6Address(address)
+    except AddressValueError:
+        return address
+    return str(ipv6_address.ipv4_mapped or IPv6Network((ipv6_address, 64), strict=False))

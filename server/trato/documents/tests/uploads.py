@@ -69,8 +69,8 @@ def create_file(content):
     return SimpleUploadedFile("document.pdf", content, content_type="application/pdf")
 
 
-def upload_document_set(client, *, detail_changes=None, **part_changes):
-    """POST a valid set. A part changed to None is left out."""
+def build_document_parts(*, detail_changes=None, **part_changes):
+    """Return the parts of a valid set. A part changed to None is left out."""
     parts = {
         "id": str(uuid.uuid4()),
         "generated_at": "2026-06-01T15:00:00Z",
@@ -80,5 +80,8 @@ def upload_document_set(client, *, detail_changes=None, **part_changes):
         "mandate_contract": create_pdf(b"mandate"),
         **part_changes,
     }
-    sent_parts = {name: part for name, part in parts.items() if part is not None}
-    return client.post("/documents", sent_parts, format="multipart")
+    return {name: part for name, part in parts.items() if part is not None}
+
+
+def upload_document_set(client, **changes):
+    return client.post("/documents", build_document_parts(**changes), format="multipart")
