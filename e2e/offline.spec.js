@@ -27,7 +27,7 @@ test('Explore is readable after a cold start offline, with its age', async ({ pa
 
   await restartOffline(page);
 
-  await expect(getText(page, /\d km/).first()).toBeVisible();
+  await expect(getText(page, /\d\skm/).first()).toBeVisible();
   await expect(getText(page, 'Última actualización')).toBeVisible();
 });
 

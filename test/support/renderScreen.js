@@ -1,4 +1,3 @@
-import { createStackNavigator } from '@react-navigation/stack';
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
@@ -8,8 +7,8 @@ import { NavigationShell } from '../../app/navigation/NavigationShell';
 import { createPrivateStorage } from '../../app/services/privateStorage';
 import { createFakeDevice } from './fakeDevice';
 import { server } from './server';
+import { TestStack } from './TestStack';
 
-const Stack = createStackNavigator();
 const PUSHED_STATE = {
   index: 1,
   routes: [{ name: 'PreviousScreen' }, { name: 'ScreenUnderTest' }],
@@ -41,12 +40,12 @@ export async function renderScreen(Component, { user, params, isOnline, isPushed
         onUnhandledAction={recordAction}
       >
         <View testID="screen-ready" />
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-          <Stack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
-          <Stack.Screen name="PreviousScreen" listeners={{ focus: () => navigate('goBack') }}>
+        <TestStack.Navigator>
+          <TestStack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
+          <TestStack.Screen name="PreviousScreen" listeners={{ focus: () => navigate('goBack') }}>
             {() => null}
-          </Stack.Screen>
-        </Stack.Navigator>
+          </TestStack.Screen>
+        </TestStack.Navigator>
       </NavigationShell>
     </AppProviders>,
   );

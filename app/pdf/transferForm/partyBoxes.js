@@ -24,7 +24,11 @@ function renderNameRow(rowEdges, party) {
   if (party.company_name)
     return renderRow(rowEdges, [LEFT, RIGHT], [createValue(party.company_name)]);
   const names = [party.first_surname, party.second_surname ?? NOT_APPLICABLE, party.given_names];
-  return renderRow(rowEdges, NAME_EDGES, names.map(createValue));
+  return renderRow(
+    rowEdges,
+    NAME_EDGES,
+    names.map((text) => createValue(text)),
+  );
 }
 
 /** `top` is the bottom edge of the title. Both boxes have the same rows below it. */
@@ -53,7 +57,7 @@ function renderPartyRows({ top, party, signatureLabel }) {
     renderRow(
       [top + 102, top + 130],
       CONTACT_EDGES,
-      [party.address, party.city, formatPhone(party.phone)].map(createValue),
+      [party.address, party.city, formatPhone(party.phone)].map((text) => createValue(text)),
     ),
     renderRow([top + 130, top + 182], [LEFT, RIGHT], [createLabel(signatureLabel, 'start top')]),
   ];

@@ -75,7 +75,11 @@ function renderDescriptionBoxes(vehicle) {
       [583, 704, 836, 1179],
       [createStartTitle('5. MARCA'), createStartTitle('6. LÍNEA'), createTitle('7. COMBUSTIBLE')],
     ),
-    renderRow([184, 222], [583, 704, 836], [vehicle.make, vehicle.model].map(createValue)),
+    renderRow(
+      [184, 222],
+      [583, 704, 836],
+      [vehicle.make, vehicle.model].map((text) => createValue(text)),
+    ),
     renderRow(
       [184, 197],
       fuelEdges,
@@ -94,7 +98,7 @@ function renderDescriptionBoxes(vehicle) {
     renderRow(
       [235, 261],
       colorEdges,
-      [vehicle.color, vehicle.year, vehicle.displacement].map(createValue),
+      [vehicle.color, vehicle.year, vehicle.displacement].map((text) => createValue(text)),
     ),
     renderRow([261, 275], capacityEdges, [
       createTitle('11. CAPACIDAD Kg / Psj.', 'compact start'),
