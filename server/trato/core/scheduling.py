@@ -4,6 +4,7 @@ from __future__ import annotations
 
 import logging
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from typing import Any
 
@@ -12,6 +13,9 @@ from django.db import transaction
 from kombu.exceptions import OperationalError
 
 logger = logging.getLogger(__name__)
+
+# An unresponsive broker costs a timeout per task, and one request may enqueue dozens of tasks.
+_enqueue_thread = ThreadPoolExecutor(max_workers=1, thread_name_prefix="task-enqueue")
 
 
 def periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], Task[[], None]]:
@@ -35,4 +39,4 @@ def enqueue_on_commit(task: Task[..., None], *arguments: Any) -> None:
         except OperationalError:
             logger.warning("Task %s not enqueued: the broker is unreachable.", task.name)
 
-    transaction.on_commit(enqueue_task)
+    transaction.on_commit(lambda: _enqueue_thread.submit(enqueue_task))
