@@ -4,8 +4,6 @@ import { createNumberSchema, optionSchema } from './schemas';
 import { getMaxYear, MIN_YEAR } from './vehicleYears';
 
 const MAX_KM = 2_000_000;
-// Under this share of the balanced price, buyers are shown a fraud warning.
-const SUSPICIOUS_PRICE_RATIO = 0.7;
 
 export const MAX_HISTORY_COUNT = 99;
 export const PRICE_BANDS = ['fast', 'balanced', 'patient'];
@@ -37,8 +35,4 @@ export function toYearOption(year) {
 export function listYearOptions() {
   const maxYear = getMaxYear();
   return Array.from({ length: maxYear - MIN_YEAR + 1 }, (_, age) => toYearOption(maxYear - age));
-}
-
-export function isSuspiciouslyLow(price, prices) {
-  return price > 0 && price < prices.balanced * SUSPICIOUS_PRICE_RATIO;
 }

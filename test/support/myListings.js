@@ -10,6 +10,7 @@ export const PRICE_GUIDE = {
     excess_km: 30_000,
   },
   prices: { fast: 71_400_000, balanced: 77_600_000, patient: 82_300_000 },
+  suspicious_below_price: 54_320_000,
 };
 
 /** A response of GET /me/listings/:id, which also has every field of a row of GET /me/listings. */

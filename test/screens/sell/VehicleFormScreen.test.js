@@ -164,6 +164,15 @@ describe('publishing', () => {
     expect(await screen.findByText('No podemos sugerir un precio')).toBeOnTheScreen();
   });
 
+  test("a price under the server's threshold is warned about", async () => {
+    await renderSavedListing('price', DRAFT);
+    await pressText('Poner mi propio precio');
+
+    await typeInto('Tu precio', '54.319.999');
+
+    expect(await screen.findByText(/alerta de posible fraude/)).toBeOnTheScreen();
+  });
+
   test('a refused description opens its step with the reason', async () => {
     server.onPut(LISTING_URL).reply(400, createErrorBody('contains_phone', 'description'));
     await renderSavedListing('price', DRAFT);

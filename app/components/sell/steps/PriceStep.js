@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { isSuspiciouslyLow } from '../../../domain/valuation';
 import { getErrorText } from '../../../i18n/errorText';
 import { Button, Column, ListGroup, ListRow, Notice, PageIntro } from '../../base';
 import { AmountField } from '../../forms';
@@ -25,6 +24,8 @@ export function PriceStep({ listingForm }) {
 function PriceChoice({ form, guide, guideVehicle, price }) {
   const { t } = useTranslation();
   const prices = guide.data?.prices;
+  const isSuspiciouslyLow =
+    price.asking_price > 0 && price.asking_price < guide.data?.suspicious_below_price;
 
   function choosePrice(band, amount) {
     form.setValue('price_band', band);
@@ -64,7 +65,7 @@ function PriceChoice({ form, guide, guideVehicle, price }) {
           />
         </ListGroup>
       )}
-      {prices && isSuspiciouslyLow(price.asking_price, prices) && (
+      {isSuspiciouslyLow && (
         <Notice tone="warning" icon={TriangleAlert} message={t('sell.guide.lowPrice')} />
       )}
       {prices && <PriceBreakdown guide={guide.data} vehicle={guideVehicle} />}
