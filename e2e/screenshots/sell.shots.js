@@ -72,6 +72,30 @@ test('listings that need attention', async ({ page, capture }) => {
   await capture('sell-tab-attention');
 });
 
+test('long name and ten-digit price', async ({ page, capture }) => {
+  const { session, listingWithBids } = await fetchSeededListings();
+  const listing = {
+    ...(await callApi('GET', `/me/listings/${listingWithBids.id}`, { session })),
+    title: 'Mercedes-Benz Clase GLE Coupé 2026',
+    asking_price: 1_500_000_000,
+    top_bid_amount: 1_380_000_000,
+  };
+  await answerRequests(page, LIST_URL, { next: null, results: [listing] });
+  await answerRequests(page, /\/me\/listings\//, listing);
+  await answerRequests(page, /price-reference/, {
+    ...(await callApi('GET', '/price-reference?make=Nissan&model=Kicks&year=2020')),
+    prices: { fast: 1_288_000_000, balanced: 1_400_000_000, patient: 1_484_000_000 },
+  });
+  await openApp(page, { path: '/sell', session, language: 'en' });
+  await expect(getText(page, listing.title)).toBeVisible();
+  await capture('sell-tab-long');
+  await getText(page, listing.title).click();
+  await capture('sell-manage-long');
+  await getButton(page, 'Change the price').click();
+  await expect(getInput(page, 'Your price')).toBeVisible();
+  await capture('sell-edit-long');
+});
+
 test('managing and editing', async ({ page, capture }) => {
   const { session, listingWithBids } = await fetchSeededListings();
   const path = `/my-listings/${listingWithBids.id}`;

@@ -43,10 +43,13 @@ function SaleActivity({ listing, openScreen }) {
   const { t } = useTranslation();
   return (
     <Column style={styles.activity}>
-      {listing.bid_count > 0 && (
+      {!listing.is_in_showroom && (
         <ActivityLink
           title={t('sell.bidCount', { count: listing.bid_count })}
-          detail={t('sell.topBid', { amount: formatPesos(listing.top_bid_amount) })}
+          detail={
+            listing.bid_count > 0 &&
+            t('sell.topBid', { amount: formatPesos(listing.top_bid_amount) })
+          }
           onPress={() => openScreen('BidsInbox')}
         />
       )}

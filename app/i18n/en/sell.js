@@ -212,7 +212,8 @@ export const sell = {
   },
   tool: {
     question: 'What is your vehicle worth?',
-    shortcutHint: 'Find out without publishing it',
+    shortcutTitle: 'What is yours worth?',
+    shortcutHint: 'Find out without publishing',
     message: 'It works for any vehicle, with no sign-up.',
     vehicleType: 'Vehicle type',
     calculate: 'Calculate the price',

@@ -69,13 +69,13 @@ export const sell = {
   decrease: '{{label}}: uno menos',
   intro: {
     title: 'Vende tu carro o tu moto, gratis',
-    message: 'Publica en minutos y elige la mejor oferta.',
+    message: 'Publica hoy y elige la mejor oferta.',
     price: 'Un precio con fundamento',
-    priceDetail: 'Según qué tan pronto quieras vender',
+    priceDetail: 'Según tu afán por vender',
     privacy: 'Sin llamadas de curiosos',
-    privacyDetail: 'Tus datos se ocultan hasta que aceptes',
+    privacyDetail: 'Datos ocultos hasta el trato',
     documents: 'Papeles listos para firmar',
-    documentsDetail: 'Compraventa, traspaso y mandato',
+    documentsDetail: 'Contratos y traspaso en PDF',
     action: 'Publicar mi vehículo',
   },
   form: {
@@ -213,6 +213,7 @@ export const sell = {
   },
   tool: {
     question: '¿Cuánto vale tu vehículo?',
+    shortcutTitle: '¿Cuánto vale el tuyo?',
     shortcutHint: 'Averígualo sin publicarlo',
     message: 'Sirve para cualquiera, y sin registrarte.',
     vehicleType: 'Tipo de vehículo',

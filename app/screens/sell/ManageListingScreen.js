@@ -82,13 +82,15 @@ function Overview({ listing }) {
         <Photo url={listing.thumbnail_url} style={styles.photo} />
         <ListingStatusTag listing={listing} style={styles.status} />
       </Column>
-      <Row>
-        <Column flex={1}>
-          <Heading variant="heading">{listing.title}</Heading>
-          <Text color="secondaryText">{formatPriceAndDaysLive(listing)}</Text>
-        </Column>
-        <PlateBadge plate={listing.plate} />
-      </Row>
+      <Column gap="xs">
+        <Heading variant="heading">{listing.title}</Heading>
+        <Row>
+          <Text color="secondaryText" flex={1}>
+            {formatPriceAndDaysLive(listing)}
+          </Text>
+          <PlateBadge plate={listing.plate} />
+        </Row>
+      </Column>
     </Column>
   );
 }

@@ -72,7 +72,7 @@ function ValuationResult({ valuation, navigation, onBack }) {
   return (
     <Screen
       header={<Header title={t('sell.guide.title')} onBack={onBack} />}
-      footer={<Button label={t('sell.tool.publish')} onPress={openForm} />}
+      footer={query.data && <Button label={t('sell.tool.publish')} onPress={openForm} />}
     >
       <PageIntro title={`${make.name} ${model.name} ${year.name}`} message={formatKm(km)} />
       <QueryView query={query} skeleton={<PriceBandsSkeleton />}>

@@ -21,37 +21,39 @@ export function SellScreen({ navigation }) {
   const requireMember = useRequireMember();
   const listings = useMyListings();
   const [selectedListing, setSelectedListing] = useState(null);
-  const isIntroShown = !user || listings.data?.length === 0;
 
   const openForm = () => requireMember(() => navigation.navigate('VehicleForm'));
   const shortcuts = <Shortcuts navigation={navigation} onContinue={openForm} />;
-  const intro = <SellIntro onPublish={openForm} />;
-  const publishButton = (
-    <Button isCompact icon={Plus} label={t('sell.publish')} onPress={openForm} />
-  );
-  const header = (
-    <TabHeader title={t('common.tabs.Sell')} trailing={!isIntroShown && publishButton} />
-  );
 
-  if (!user) {
+  if (!user || listings.data?.length === 0) {
     return (
-      <Screen header={header} gap="md">
+      <Screen
+        header={<TabHeader title={t('common.tabs.Sell')} />}
+        footer={<Button label={t('sell.intro.action')} onPress={openForm} />}
+        gap="md"
+      >
+        <SellIntro />
         {shortcuts}
-        {intro}
       </Screen>
     );
   }
+
+  const publishButton = (
+    <Button isCompact icon={Plus} label={t('sell.publish')} onPress={openForm} />
+  );
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen
+      header={<TabHeader title={t('common.tabs.Sell')} trailing={publishButton} />}
+      isScrollable={false}
+    >
       <PagedList
         query={listings}
         header={
           <>
             {shortcuts}
-            {!isIntroShown && <SectionHeader title={t('sell.myListings')} />}
+            <SectionHeader title={t('sell.myListings')} />
           </>
         }
-        empty={intro}
         renderItem={({ item }) => (
           <MyListingCard
             listing={item}
@@ -89,7 +91,7 @@ function Shortcuts({ navigation, onContinue }) {
       )}
       <ListRow
         icon={ChartLine}
-        title={t('sell.tool.question')}
+        title={t('sell.tool.shortcutTitle')}
         subtitle={t('sell.tool.shortcutHint')}
         onPress={() => navigation.navigate('PriceTool')}
       />

@@ -45,6 +45,7 @@ test('dealer offers are hidden until the server makes them available', async () 
 test.each([
   [DEALER_OFFERS_LABEL, { dealer_offers_available: true }, 'DealerOffers'],
   ['Solicitar consignación', {}, 'Consignment'],
+  ['Aún no tienes ofertas', { bid_count: 0 }, 'BidsInbox'],
   ['5 ofertas', { bid_count: 5 }, 'BidsInbox'],
   ['1 pregunta sin responder', { unanswered_question_count: 1 }, 'ListingQuestions'],
 ])('"%s" opens its screen', async (label, fields, routeName) => {

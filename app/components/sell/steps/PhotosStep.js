@@ -17,21 +17,6 @@ export function PhotosStep({ listingForm: { form, uploads } }) {
   return (
     <>
       <PageIntro title={t('sell.photos.title')} message={t('sell.photos.message')} />
-      <Field
-        control={form.control}
-        name="photos"
-        hint={photos.length > 0 && `${countText} · ${t('sell.photos.hint')}`}
-      >
-        {() => (
-          <Column gap="md">
-            {photos.length > 0 && <PhotoGrid uploads={uploads} />}
-            <PhotoSources
-              photoCount={photos.length}
-              onAdd={(uris) => changePhotos((current) => addPhotos(current, uris))}
-            />
-          </Column>
-        )}
-      </Field>
       {failedPhotos.length > 0 && (
         <Notice
           role="alert"
@@ -48,6 +33,21 @@ export function PhotosStep({ listingForm: { form, uploads } }) {
           />
         </Notice>
       )}
+      <Field
+        control={form.control}
+        name="photos"
+        hint={photos.length > 0 && `${countText} · ${t('sell.photos.hint')}`}
+      >
+        {() => (
+          <Column gap="md">
+            {photos.length > 0 && <PhotoGrid uploads={uploads} />}
+            <PhotoSources
+              photoCount={photos.length}
+              onAdd={(uris) => changePhotos((current) => addPhotos(current, uris))}
+            />
+          </Column>
+        )}
+      </Field>
       <TextField
         control={form.control}
         name="description"

@@ -11,11 +11,11 @@ import { PriceBreakdown } from '../priceGuide/PriceBreakdown';
 
 export function PriceStep({ listingForm }) {
   const { t } = useTranslation();
-  const { guide } = listingForm;
-  const showsPriceBands = guide.isPending || guide.data?.prices;
+  const { guide, isPublished } = listingForm;
+  const isBandPreselected = !isPublished && (guide.isPending || guide.data?.prices);
   return (
     <>
-      <PageIntro title={t(showsPriceBands ? 'sell.guide.question' : 'sell.guide.ownQuestion')} />
+      <PageIntro title={t(isBandPreselected ? 'sell.guide.question' : 'sell.guide.ownQuestion')} />
       {guide.isPending ? <PriceBandsSkeleton /> : <PriceChoice {...listingForm} />}
     </>
   );
