@@ -1,15 +1,22 @@
 import { callApi } from './api';
 
-/** Returns the oldest active listing that matches, which is a seeded one. */
-export async function findListingCard(isMatch) {
-  let url = '/listings?ordering=published_at';
+/** Returns every active listing, newest first. */
+export async function fetchAllListingCards() {
+  const cards = [];
+  let url = '/listings';
   while (url) {
     const { next, results } = await callApi('GET', url);
-    const card = results.find(isMatch);
-    if (card) return card;
+    cards.push(...results);
     url = next?.slice(next.indexOf('/listings'));
   }
-  throw new Error(`No active listing matches ${isMatch}.`);
+  return cards;
+}
+
+/** Returns the oldest active listing that matches, which is a seeded one. */
+export async function findListingCard(isMatch) {
+  const card = (await fetchAllListingCards()).findLast(isMatch);
+  if (!card) throw new Error(`No active listing matches ${isMatch}.`);
+  return card;
 }
 
 export function getCard(page, title) {
