@@ -31,6 +31,7 @@ export function SellScreen({ navigation }) {
         header={<TabHeader title={t('common.tabs.Sell')} />}
         footer={<Button label={t('sell.intro.action')} onPress={openForm} />}
         gap="md"
+        onRefresh={user ? listings.refetch : undefined}
       >
         <SellIntro />
         {shortcuts}
