@@ -69,4 +69,14 @@ describe('crashReporter', () => {
     expect(message).toBe('TypeError');
     expect(stack).not.toContain('laura');
   });
+
+  test('an uncaught error loses its message too', () => {
+    const crashlyticsHandler = jest.fn();
+    global.ErrorUtils.setGlobalHandler(crashlyticsHandler);
+    createCrashReporter({ hasFirebase: true });
+
+    global.ErrorUtils.getGlobalHandler()(new TypeError('laura@example.com'), true);
+
+    expect(crashlyticsHandler).toHaveBeenCalledWith(new Error('TypeError'), true);
+  });
 });

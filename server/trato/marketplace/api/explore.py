@@ -53,9 +53,7 @@ class ExploreFilterSet(django_filters.FilterSet):  # type: ignore[misc]
     def __init__(self, data: QueryDict, **options: Any) -> None:
         # django-filter deep-copies every base filter twice per request, used or not.
         self.base_filters = {
-            name: base_filter
-            for name, base_filter in type(self).base_filters.items()
-            if name in data
+            name: base_filter for name, base_filter in self.declared_filters.items() if name in data
         }
         super().__init__(data, **options)
 
