@@ -29,6 +29,13 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.benchmark.js',
+      timeout: 300_000,
+      workers: 1,
+    },
     createScreenshotProject(390, 844),
     createScreenshotProject(360, 640),
   ],

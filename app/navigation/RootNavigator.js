@@ -31,11 +31,11 @@ export function RootNavigator({ SignInExtras, onReady }) {
       >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {routes.map(({ name, component, options, isPublic }) => (
+        {routes.map(({ name, getComponent, options, isPublic }) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={options}
             layout={isPublic ? undefined : renderMemberLayout}
           />

@@ -15,15 +15,15 @@ import { tabs } from './tabs';
 
 const Tabs = createBottomTabNavigator();
 
-const TAB_SCREENS = {
-  Explore: ExploreScreen,
-  Sell: SellScreen,
-  Credit: CreditScreen,
-  Documents: DocumentsScreen,
-  Dealer: DealerScreen,
-  Advisor: AdvisorScreen,
-  Operator: OperatorScreen,
-  Account: AccountScreen,
+const TAB_SCREEN_GETTERS = {
+  Explore: () => ExploreScreen,
+  Sell: () => SellScreen,
+  Credit: () => CreditScreen,
+  Documents: () => DocumentsScreen,
+  Dealer: () => DealerScreen,
+  Advisor: () => AdvisorScreen,
+  Operator: () => OperatorScreen,
+  Account: () => AccountScreen,
 };
 
 export function TabNavigator() {
@@ -37,7 +37,7 @@ export function TabNavigator() {
           <Tabs.Screen
             key={name}
             name={name}
-            component={TAB_SCREENS[name]}
+            getComponent={TAB_SCREEN_GETTERS[name]}
             options={{ title: t(`common.tabs.${name}`), icon }}
           />
         ))}

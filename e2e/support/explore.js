@@ -1,4 +1,5 @@
 import { callApi } from './api';
+import { openApp } from './app';
 
 /** Returns every active listing, newest first. */
 export async function fetchAllListingCards() {
@@ -21,4 +22,15 @@ export async function findListingCard(isMatch) {
 
 export function getCard(page, title) {
   return page.getByRole('button', { name: new RegExp(`^${title}`) });
+}
+
+/** Opens Explore with an empty cache. Returns the API paths requested before its first card. */
+export async function openExploreCold(page, session) {
+  const requestedPaths = [];
+  page.on('request', (request) => {
+    if (request.resourceType() === 'xhr') requestedPaths.push(new URL(request.url()).pathname);
+  });
+  await openApp(page, { session });
+  await page.waitForFunction(() => document.querySelector('[aria-label$=" en favoritos"]'));
+  return [...requestedPaths];
 }

@@ -6,16 +6,21 @@ import { NotificationSettingsScreen } from '../../screens/account/NotificationSe
 import { NotificationsScreen } from '../../screens/account/NotificationsScreen';
 
 export const accountRoutes = [
-  { name: 'Contacts', path: 'contacts', component: ContactsScreen },
-  { name: 'Notifications', path: 'notifications', component: NotificationsScreen },
+  { name: 'Contacts', path: 'contacts', getComponent: () => ContactsScreen },
+  { name: 'Notifications', path: 'notifications', getComponent: () => NotificationsScreen },
   {
     name: 'NotificationSettings',
     path: 'notification-settings',
-    component: NotificationSettingsScreen,
+    getComponent: () => NotificationSettingsScreen,
   },
-  { name: 'PrivacyPolicy', path: 'privacy', component: LegalScreen, isPublic: true },
-  { name: 'Terms', path: 'terms', component: LegalScreen, isPublic: true },
+  { name: 'PrivacyPolicy', path: 'privacy', getComponent: () => LegalScreen, isPublic: true },
+  { name: 'Terms', path: 'terms', getComponent: () => LegalScreen, isPublic: true },
   // These two also serve a user whose profile is incomplete, and turn guests away themselves.
-  { name: 'EditProfile', path: 'profile', component: EditProfileScreen, isPublic: true },
-  { name: 'DeleteAccount', path: 'delete-account', component: DeleteAccountScreen, isPublic: true },
+  { name: 'EditProfile', path: 'profile', getComponent: () => EditProfileScreen, isPublic: true },
+  {
+    name: 'DeleteAccount',
+    path: 'delete-account',
+    getComponent: () => DeleteAccountScreen,
+    isPublic: true,
+  },
 ];

@@ -6,14 +6,23 @@ import { ServicesScreen } from '../../screens/tools/ServicesScreen';
 import { TransferCostScreen } from '../../screens/tools/TransferCostScreen';
 
 export const catalogRoutes = [
-  { name: 'Services', path: 'services', component: ServicesScreen, isPublic: true },
-  { name: 'TransferCost', path: 'transfer-cost', component: TransferCostScreen, isPublic: true },
-  { name: 'OperatorCatalog', path: 'operator/catalog', component: OperatorCatalogScreen },
-  { name: 'OperatorMake', path: 'operator/catalog/:makeId', component: OperatorMakeScreen },
+  { name: 'Services', path: 'services', getComponent: () => ServicesScreen, isPublic: true },
+  {
+    name: 'TransferCost',
+    path: 'transfer-cost',
+    getComponent: () => TransferCostScreen,
+    isPublic: true,
+  },
+  { name: 'OperatorCatalog', path: 'operator/catalog', getComponent: () => OperatorCatalogScreen },
+  {
+    name: 'OperatorMake',
+    path: 'operator/catalog/:makeId',
+    getComponent: () => OperatorMakeScreen,
+  },
   {
     name: 'OperatorPriceReferences',
     path: 'operator/prices',
-    component: OperatorPriceReferencesScreen,
+    getComponent: () => OperatorPriceReferencesScreen,
   },
-  { name: 'OperatorRates', path: 'operator/rates', component: OperatorRatesScreen },
+  { name: 'OperatorRates', path: 'operator/rates', getComponent: () => OperatorRatesScreen },
 ];

@@ -8,23 +8,27 @@ export const creditRoutes = [
   {
     name: 'PaymentSchedule',
     path: 'credit/schedule',
-    component: PaymentScheduleScreen,
+    getComponent: () => PaymentScheduleScreen,
     isPublic: true,
   },
-  { name: 'CreditApplicationForm', path: 'credit/apply', component: CreditApplicationFormScreen },
+  {
+    name: 'CreditApplicationForm',
+    path: 'credit/apply',
+    getComponent: () => CreditApplicationFormScreen,
+  },
   {
     name: 'CreditApplication',
     path: 'credit/applications/:applicationId',
-    component: CreditApplicationScreen,
+    getComponent: () => CreditApplicationScreen,
   },
   {
     name: 'AdvisorApplication',
     path: 'advisor/applications/:responseId',
-    component: AdvisorApplicationScreen,
+    getComponent: () => AdvisorApplicationScreen,
   },
   {
     name: 'OperatorLenderDeliveries',
     path: 'operator/lender-deliveries',
-    component: OperatorLenderDeliveriesScreen,
+    getComponent: () => OperatorLenderDeliveriesScreen,
   },
 ];

@@ -11,22 +11,34 @@ export const dealerRoutes = [
   {
     name: 'DealerOffers',
     path: 'listings/:listingId/dealer-offers',
-    component: DealerOffersScreen,
+    getComponent: () => DealerOffersScreen,
   },
-  { name: 'Consignment', path: 'listings/:listingId/consignment', component: ConsignmentScreen },
+  {
+    name: 'Consignment',
+    path: 'listings/:listingId/consignment',
+    getComponent: () => ConsignmentScreen,
+  },
   {
     name: 'ConsignmentInfo',
     path: 'consignment',
-    component: ConsignmentInfoScreen,
+    getComponent: () => ConsignmentInfoScreen,
     isPublic: true,
   },
-  { name: 'Showroom', path: 'showroom', component: ShowroomScreen, isPublic: true },
-  { name: 'MyInquiries', path: 'inquiries', component: MyInquiriesScreen },
+  { name: 'Showroom', path: 'showroom', getComponent: () => ShowroomScreen, isPublic: true },
+  { name: 'MyInquiries', path: 'inquiries', getComponent: () => MyInquiriesScreen },
   {
     name: 'OperatorConsignments',
     path: 'operator/consignments',
-    component: OperatorConsignmentsScreen,
+    getComponent: () => OperatorConsignmentsScreen,
   },
-  { name: 'OperatorShowroom', path: 'operator/showroom', component: OperatorShowroomScreen },
-  { name: 'OperatorInquiries', path: 'operator/inquiries', component: OperatorInquiriesScreen },
+  {
+    name: 'OperatorShowroom',
+    path: 'operator/showroom',
+    getComponent: () => OperatorShowroomScreen,
+  },
+  {
+    name: 'OperatorInquiries',
+    path: 'operator/inquiries',
+    getComponent: () => OperatorInquiriesScreen,
+  },
 ];

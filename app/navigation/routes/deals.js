@@ -5,18 +5,22 @@ import { ListingQuestionsScreen } from '../../screens/deals/ListingQuestionsScre
 import { OperatorIntroductionsScreen } from '../../screens/operator/OperatorIntroductionsScreen';
 
 export const dealsRoutes = [
-  { name: 'BidsInbox', path: 'listings/:listingId/bids', component: BidsInboxScreen },
-  { name: 'Introductions', path: 'introductions', component: IntroductionsScreen },
-  { name: 'Introduction', path: 'introductions/:introductionId', component: IntroductionScreen },
+  { name: 'BidsInbox', path: 'listings/:listingId/bids', getComponent: () => BidsInboxScreen },
+  { name: 'Introductions', path: 'introductions', getComponent: () => IntroductionsScreen },
+  {
+    name: 'Introduction',
+    path: 'introductions/:introductionId',
+    getComponent: () => IntroductionScreen,
+  },
   {
     name: 'ListingQuestions',
     path: 'listings/:listingId/questions',
-    component: ListingQuestionsScreen,
+    getComponent: () => ListingQuestionsScreen,
     isPublic: true,
   },
   {
     name: 'OperatorIntroductions',
     path: 'operator/introductions',
-    component: OperatorIntroductionsScreen,
+    getComponent: () => OperatorIntroductionsScreen,
   },
 ];

@@ -3,11 +3,15 @@ import { DocumentPreviewScreen } from '../../screens/documents/DocumentPreviewSc
 import { DocumentSetScreen } from '../../screens/documents/DocumentSetScreen';
 
 export const documentsRoutes = [
-  { name: 'DocumentForm', path: 'documents/form', component: DocumentFormScreen },
-  { name: 'DocumentSet', path: 'documents/sets/:documentSetId', component: DocumentSetScreen },
+  { name: 'DocumentForm', path: 'documents/form', getComponent: () => DocumentFormScreen },
+  {
+    name: 'DocumentSet',
+    path: 'documents/sets/:documentSetId',
+    getComponent: () => DocumentSetScreen,
+  },
   {
     name: 'DocumentPreview',
     path: 'documents/sets/:documentSetId/:kind',
-    component: DocumentPreviewScreen,
+    getComponent: () => DocumentPreviewScreen,
   },
 ];

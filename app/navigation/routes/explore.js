@@ -6,9 +6,9 @@ export const exploreRoutes = [
   {
     name: 'ListingDetail',
     path: 'listings/:listingId',
-    component: ListingDetailScreen,
+    getComponent: () => ListingDetailScreen,
     isPublic: true,
   },
-  { name: 'MyBids', path: 'my-bids', component: MyBidsScreen },
-  { name: 'Favourites', path: 'favourites', component: FavouritesScreen },
+  { name: 'MyBids', path: 'my-bids', getComponent: () => MyBidsScreen },
+  { name: 'Favourites', path: 'favourites', getComponent: () => FavouritesScreen },
 ];

@@ -8,7 +8,10 @@ import { exploreRoutes } from './explore';
 import { moderationRoutes } from './moderation';
 import { sellRoutes } from './sell';
 
-/** Each is `{ name, path, component, isPublic?, options? }`. Others ask a guest to sign in. */
+/**
+ * Each is `{ name, path, getComponent, isPublic?, options? }`. Without `isPublic`, a guest is asked
+ * to sign in. With Metro's inline requires, `getComponent` evaluates a screen when it first opens.
+ */
 export const routes = [
   ...accountRoutes,
   ...catalogRoutes,

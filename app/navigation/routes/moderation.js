@@ -8,20 +8,36 @@ import { ClaimPlateScreen } from '../../screens/reports/ClaimPlateScreen';
 import { ReportListingScreen } from '../../screens/reports/ReportListingScreen';
 
 export const moderationRoutes = [
-  { name: 'ReportListing', path: 'listings/:listingId/report', component: ReportListingScreen },
-  { name: 'ClaimPlate', path: 'plates/:plate/claim', component: ClaimPlateScreen },
-  { name: 'PartnerApplication', path: 'partner-application', component: PartnerApplicationScreen },
-  { name: 'OperatorPartners', path: 'operator/partners', component: OperatorPartnersScreen },
+  {
+    name: 'ReportListing',
+    path: 'listings/:listingId/report',
+    getComponent: () => ReportListingScreen,
+  },
+  { name: 'ClaimPlate', path: 'plates/:plate/claim', getComponent: () => ClaimPlateScreen },
+  {
+    name: 'PartnerApplication',
+    path: 'partner-application',
+    getComponent: () => PartnerApplicationScreen,
+  },
+  {
+    name: 'OperatorPartners',
+    path: 'operator/partners',
+    getComponent: () => OperatorPartnersScreen,
+  },
   {
     name: 'OperatorPartner',
     path: 'operator/partners/:partnerId',
-    component: OperatorPartnerScreen,
+    getComponent: () => OperatorPartnerScreen,
   },
   {
     name: 'OperatorPartnerApplication',
     path: 'operator/partner-applications/:applicationId',
-    component: OperatorPartnerApplicationScreen,
+    getComponent: () => OperatorPartnerApplicationScreen,
   },
-  { name: 'OperatorReports', path: 'operator/reports', component: OperatorReportsScreen },
-  { name: 'OperatorReport', path: 'operator/reports/:reportId', component: OperatorReportScreen },
+  { name: 'OperatorReports', path: 'operator/reports', getComponent: () => OperatorReportsScreen },
+  {
+    name: 'OperatorReport',
+    path: 'operator/reports/:reportId',
+    getComponent: () => OperatorReportScreen,
+  },
 ];

@@ -6,10 +6,14 @@ export const sellRoutes = [
   {
     name: 'VehicleForm',
     path: 'vehicle-form',
-    component: VehicleFormScreen,
+    getComponent: () => VehicleFormScreen,
     // A swipe would leave the form, where going back means the previous step.
     options: { gestureEnabled: false },
   },
-  { name: 'ManageListing', path: 'my-listings/:listingId', component: ManageListingScreen },
-  { name: 'PriceTool', path: 'price-tool', component: PriceToolScreen, isPublic: true },
+  {
+    name: 'ManageListing',
+    path: 'my-listings/:listingId',
+    getComponent: () => ManageListingScreen,
+  },
+  { name: 'PriceTool', path: 'price-tool', getComponent: () => PriceToolScreen, isPublic: true },
 ];
