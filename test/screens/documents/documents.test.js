@@ -13,8 +13,12 @@ import { createErrorBody, createPage, createUser, server } from '../../support/s
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'new-set' }));
 
-const storage = createPrivateStorage();
 const SET_PARAMS = { documentSetId: DOCUMENT_SET.id };
+
+let storage;
+beforeEach(() => {
+  storage = createPrivateStorage();
+});
 
 async function renderDocuments(Component, { serverSets = [], ...options } = {}) {
   const documentFiles = {
