@@ -49,6 +49,8 @@ export async function renderScreen(Component, { user, params, isOnline, isPushed
       </NavigationShell>
     </AppProviders>,
   );
+  // Lets the session and the query cache load from storage.
+  await act(async () => {});
   await screen.findByTestId('screen-ready');
 
   function emitLiveEvent(event) {

@@ -85,7 +85,7 @@ describe('photos', () => {
     await renderSavedListing('photos');
     await pressText('Cámara');
 
-    fireEvent.press(await screen.findByLabelText('Tomar foto'));
+    fireEvent.press(await screen.findByRole('button', { name: 'Tomar foto', disabled: false }));
     await pressText('Listo');
 
     expect(await screen.findByLabelText('Foto 2: Lista')).toBeOnTheScreen();
