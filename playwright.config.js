@@ -25,7 +25,8 @@ module.exports = defineConfig({
     timezoneId: 'America/Bogota',
     viewport: { width: 390, height: 844 },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Hinting distorts Poppins' letter spacing, which a phone does not do.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },

@@ -48,6 +48,11 @@ def publish_event(*, topics: Iterable[str], resource: str, **payload: Any) -> No
     transaction.on_commit(lambda: _send_to_topics(unique_topics, message))
 
 
+def flush_events() -> None:
+    """Wait for the queued events. A command calls it last: an exiting process cannot connect."""
+    _sender_thread.submit(lambda: None).result()
+
+
 def _send_to_topics(topics: set[str], message: dict[str, Any]) -> None:
     deadline = time.monotonic() + EVENT_LIFETIME_SECONDS
     _sender_thread.submit(lambda: _sender_loop.run(_send_before(deadline, topics, message)))

@@ -18,9 +18,15 @@ export function PartyStep({ form, step: role }) {
   const { documentSets } = useDocumentSets({ shouldFetch: false });
   const { control } = form;
   const getFieldProps = useFieldProps(control, role);
-  const [seller, buyer] = useWatch({ control, name: ['seller', 'buyer'] });
-  const party = role === 'seller' ? seller : buyer;
-  const isUserAParty = hasSameId(seller, user) || hasSameId(buyer, user);
+  const [idType, isNameConfirmed] = useWatch({
+    control,
+    name: [`${role}.id_type`, `${role}.is_name_confirmed`],
+  });
+  // `compute` renders the step again only when its result changes, and not at each key.
+  const isUserAParty = useWatch({
+    control,
+    compute: ({ seller, buyer }) => hasSameId(seller, user) || hasSameId(buyer, user),
+  });
 
   function fillFromProfile() {
     form.reset({ ...form.getValues(), [role]: createPartyFromProfile(user, documentSets) });
@@ -37,10 +43,10 @@ export function PartyStep({ form, step: role }) {
         />
       )}
       <IdFields control={control} path={role} idTypes={PARTY_ID_TYPES} />
-      {party.id_type === 'NIT' ? (
+      {idType === 'NIT' ? (
         <CompanyFields control={control} role={role} />
       ) : (
-        <NameFields control={control} role={role} isGuessed={party.is_name_confirmed !== null} />
+        <NameFields control={control} role={role} isGuessed={isNameConfirmed !== null} />
       )}
       <TextField {...getFieldProps('address')} {...NAME_INPUT} />
       <TextField {...getFieldProps('city')} {...NAME_INPUT} />

@@ -9,6 +9,7 @@ from psycopg import sql
 
 from dev.seed import seed_database
 from trato.accounts.models import User
+from trato.core.events import flush_events
 
 
 class Command(BaseCommand):
@@ -25,6 +26,7 @@ class Command(BaseCommand):
         call_command("migrate", verbosity=0)
         if not options["no_seed"] and not User.objects.exists():
             seed_database()
+            flush_events()
 
 
 def check_redis() -> None:
