@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import upperFirst from 'lodash/upperFirst';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -25,6 +25,7 @@ export function BidSheet({ listing, onPlaced, onClose }) {
   const toast = useToast();
   const { notifications } = useDevice();
   const placeBid = usePlaceBid();
+  const isClosedRef = useRef(false);
   const [reviewedAmount, setReviewedAmount] = useState(null);
   const form = useValidatedForm({
     schema: createBidSchema(listing),
@@ -38,23 +39,32 @@ export function BidSheet({ listing, onPlaced, onClose }) {
   }
 
   function finishBid() {
-    onClose();
     toast.showSuccess(t('explore.bid.placed'));
-    onPlaced?.();
     notifications.register();
+    if (isClosedRef.current) return;
+    onClose();
+    onPlaced?.();
   }
 
-  function returnToAmountIfRefused(error) {
-    if (error.errors?.[0].attr !== 'amount') return;
-    setReviewedAmount(null);
-    form.showError(error);
+  function showRefusal(error) {
+    if (isClosedRef.current) {
+      toast.showError(error);
+    } else if (error.errors?.[0].attr === 'amount') {
+      setReviewedAmount(null);
+      form.showError(error);
+    }
+  }
+
+  function closeSheet() {
+    isClosedRef.current = true;
+    onClose();
   }
 
   function confirmBid() {
-    placeBid.mutate(
-      { listingId: listing.id, amount: reviewedAmount },
-      { onSuccess: finishBid, onError: returnToAmountIfRefused },
-    );
+    // The promise settles even if the sheet was closed meanwhile; `mutate`'s callbacks would not.
+    placeBid
+      .mutateAsync({ listingId: listing.id, amount: reviewedAmount })
+      .then(finishBid, showRefusal);
   }
 
   const isReviewing = reviewedAmount !== null;
@@ -65,7 +75,7 @@ export function BidSheet({ listing, onPlaced, onClose }) {
   return (
     <Sheet
       title={t(isReviewing ? 'explore.bid.confirmTitle' : 'explore.bid.title')}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <VehicleRow vehicle={listing} subtitle={subtitle} />
       {isReviewing ? (

@@ -12,7 +12,7 @@ import { calculateEffectiveAnnualRate } from '../../domain/loan';
 import { formatPesos } from '../../domain/money';
 import { formatPercent } from '../../domain/numbers';
 import { useLenders } from '../../hooks/credit';
-import { Button, Caption, Card, Column, Notice, Row } from '../base';
+import { Button, Caption, Card, Notice, Row } from '../base';
 import { LoanSummary } from './LoanSummary';
 import { SliderField } from './SliderField';
 import { UsuryNotice } from './UsuryNotice';
@@ -27,17 +27,10 @@ const RATE_STOPS = range(0, 501, 5).map((basisPoints) => basisPoints / 100);
 export function Simulator({ form, vehiclePrice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
-  const lenderCount = useLenders().data?.length;
   const { control } = form;
   const loan = loanSchema.safeParse(useWatch({ control })).data;
 
   const openSchedule = form.submitWith((values) => navigation.navigate('PaymentSchedule', values));
-  const openApplicationForm = form.submitWith(({ amount, termMonths }) =>
-    requireMember(() =>
-      navigation.navigate('CreditApplicationForm', { amount, termMonths, vehiclePrice }),
-    ),
-  );
 
   return (
     <>
@@ -84,17 +77,6 @@ export function Simulator({ form, vehiclePrice }) {
         </Row>
       </Card>
       {loan && <UsuryNotice monthlyRate={loan.monthlyRate} />}
-      <Column gap="sm">
-        <Button
-          label={
-            lenderCount
-              ? t('credit.simulator.applyTo', { count: lenderCount })
-              : t('credit.simulator.apply')
-          }
-          onPress={openApplicationForm}
-        />
-        <Caption align="center">{t('credit.simulator.disclaimer')}</Caption>
-      </Column>
       {vehiclePrice !== null && loan && (
         <Notice
           icon={CarFront}
@@ -104,6 +86,32 @@ export function Simulator({ form, vehiclePrice }) {
           })}
         />
       )}
+    </>
+  );
+}
+
+export function SimulatorFooter({ form, vehiclePrice }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  const lenderCount = useLenders().data?.length;
+  const openApplicationForm = form.submitWith(({ amount, termMonths }) =>
+    requireMember(() =>
+      navigation.navigate('CreditApplicationForm', { amount, termMonths, vehiclePrice }),
+    ),
+  );
+
+  return (
+    <>
+      <Button
+        label={
+          lenderCount
+            ? t('credit.simulator.applyTo', { count: lenderCount })
+            : t('credit.simulator.apply')
+        }
+        onPress={openApplicationForm}
+      />
+      <Caption align="center">{t('credit.simulator.disclaimer')}</Caption>
     </>
   );
 }

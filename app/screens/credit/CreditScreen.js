@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { Column } from '../../components/base';
 import { ApplicationList } from '../../components/credit/ApplicationList';
-import { Simulator } from '../../components/credit/Simulator';
+import { Simulator, SimulatorFooter } from '../../components/credit/Simulator';
 import { Screen, TabHeader } from '../../components/navigation';
 import { SectionChips } from '../../components/navigation/SectionChips';
 import { useSession } from '../../context/SessionContext';
@@ -51,7 +51,12 @@ export function CreditScreen({ navigation, route }) {
 
   if (section === 'simulator') {
     return (
-      <Screen header={header} gap="md" offlineMessage={t('credit.simulator.offline')}>
+      <Screen
+        header={header}
+        footer={<SimulatorFooter form={form} vehiclePrice={vehiclePrice} />}
+        gap="md"
+        offlineMessage={t('credit.simulator.offline')}
+      >
         <Simulator form={form} vehiclePrice={vehiclePrice} />
       </Screen>
     );

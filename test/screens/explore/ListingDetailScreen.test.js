@@ -187,4 +187,17 @@ describe('bid sheet', () => {
     expect(await screen.findByText(/^Sin conexión/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Enviar oferta' })).toBeEnabled();
   });
+
+  test('a failure after the sheet was closed is still reported', async () => {
+    let answerRequest;
+    server.onPost(BIDS_URL).reply(() => new Promise((resolve) => (answerRequest = resolve)));
+    await renderDetail();
+    await reviewBid('31.000.000');
+    await pressButton('Enviar oferta');
+    await pressButton('Cerrar');
+
+    answerRequest([503]);
+
+    expect(await screen.findByText(/^Trato no está disponible/)).toBeOnTheScreen();
+  });
 });
