@@ -1,5 +1,7 @@
 """Production settings with stand-ins handed in."""
 
+import warnings
+
 import dev.environment  # noqa: F401
 from config import settings as production
 from config.settings import *  # noqa: F403
@@ -23,3 +25,6 @@ RATE_LIMITS = {
     "code_request_per_address": (10_000, 3600),
     "code_attempt_per_address": (10_000, 3600),
 }
+
+# Development serves files through ASGI, which buffers them. Production serves HTTP through WSGI.
+warnings.filterwarnings("ignore", message="StreamingHttpResponse must consume")

@@ -10,7 +10,7 @@ class Migration(migrations.Migration):
 
     dependencies = [
         ("accounts", "0001_initial"),
-        ("catalog", "0001_initial"),
+        ("catalog", "0002_starter_catalog"),
     ]
 
     operations = [
@@ -82,6 +82,12 @@ class Migration(migrations.Migration):
                         choices=[("open", "Open"), ("chosen", "Chosen"), ("expired", "Expired")],
                         default="open",
                         max_length=16,
+                    ),
+                ),
+                (
+                    "is_withdrawn",
+                    models.BooleanField(
+                        default=False, help_text="The firm ended it before `valid_until`."
                     ),
                 ),
                 (
@@ -262,8 +268,7 @@ class Migration(migrations.Migration):
                 (
                     "next_reminder_at",
                     models.DateTimeField(
-                        help_text="Null once the transfer is registered or the introduction fails.",
-                        null=True,
+                        help_text="Null when no further transfer reminder is due.", null=True
                     ),
                 ),
                 (
@@ -806,6 +811,14 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="consignment",
             index=models.Index(fields=["status", "created_at", "id"], name="consignment_queue"),
+        ),
+        migrations.AddIndex(
+            model_name="consignment",
+            index=models.Index(
+                condition=models.Q(("status", "approved")),
+                fields=["showroom_position", "id"],
+                name="showroom",
+            ),
         ),
         migrations.AddConstraint(
             model_name="consignment",

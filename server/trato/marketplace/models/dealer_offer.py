@@ -22,7 +22,7 @@ class DealerOffer(BaseModel):
     valid_until = models.DateField(help_text="The last valid day, in Bogotá.")
     status = models.CharField(max_length=16, choices=Status, default=Status.OPEN)
     is_withdrawn = models.BooleanField(
-        db_default=False, default=False, help_text="The firm ended it before `valid_until`."
+        default=False, help_text="The firm ended it before `valid_until`."
     )
 
     class Meta:

@@ -10,7 +10,7 @@ class Migration(migrations.Migration):
 
     dependencies = [
         ("accounts", "0001_initial"),
-        ("catalog", "0001_initial"),
+        ("catalog", "0002_starter_catalog"),
         ("marketplace", "0001_initial"),
     ]
 
