@@ -2,9 +2,9 @@
 // Usage: node dev/illustrations/render.js [body style ...]
 const fs = require('node:fs');
 const path = require('node:path');
+const { chromium } = require('@playwright/test');
 
 const { findChromium } = require('../scripts/chromium');
-const { chromium } = require('@playwright/test');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../server/dev/seed/illustrations');
 const VIEWPORT = { width: 1280, height: 960 };

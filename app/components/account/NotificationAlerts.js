@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 
 import { useDevice } from '../../context/DeviceContext';
@@ -10,6 +11,7 @@ export function NotificationAlerts() {
   const userId = useSession().user.id;
   const alerts = useUnreadSummary().data?.alerts;
   const openNotification = useOpenNotification();
+  const { dismissAll: dismissAllSheets } = useBottomSheetModal();
   const newestTimeRef = useRef(null);
 
   useEffect(() => {
@@ -26,9 +28,11 @@ export function NotificationAlerts() {
   useEffect(
     () =>
       notifications.watchTaps((tap) => {
-        if (tap.userId === userId) openNotification(tap.notification);
+        if (tap.userId !== userId) return;
+        dismissAllSheets();
+        openNotification(tap.notification);
       }),
-    [notifications, openNotification, userId],
+    [dismissAllSheets, notifications, openNotification, userId],
   );
 
   return null;
