@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../design-system/tokens';
 import { buildVehicleLoan, calculateInstalment } from '../../domain/loan';
 import { formatPesos } from '../../domain/money';
 import { formatPercent } from '../../domain/numbers';
@@ -16,7 +18,7 @@ export function InstalmentEstimate({ price }) {
 
   return (
     <Column>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.instalment}>
         <Text variant="label" flex={1}>
           {t('credit.estimate.instalment', { amount: formatPesos(calculateInstalment(loan)) })}
         </Text>
@@ -39,3 +41,6 @@ export function InstalmentEstimate({ price }) {
     </Column>
   );
 }
+
+// The link's touch target is taller than its text.
+const styles = StyleSheet.create({ instalment: { marginVertical: -spacing.md + 2 } });
