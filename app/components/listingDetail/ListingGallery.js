@@ -24,8 +24,13 @@ export function ListingGallery({ listing }) {
         photos={listing.photos}
         size={size}
         counterBottom={radii.sheet + spacing.md}
-        renderPhoto={({ photo, index, label }) => (
-          <Pressable role="button" aria-label={label} onPress={() => setViewerIndex(index)}>
+        renderPhoto={({ photo, index, label, isCurrent }) => (
+          <Pressable
+            role="button"
+            aria-label={label}
+            tabIndex={isCurrent ? 0 : -1}
+            onPress={() => setViewerIndex(index)}
+          >
             <Photo
               url={photo.url}
               placeholderUrl={photo.thumbnail_url}

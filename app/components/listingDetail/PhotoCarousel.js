@@ -11,7 +11,7 @@ function restrictToHorizontalPan(gesture) {
   gesture.activeOffsetX([-10, 10]).maxPointers(1);
 }
 
-/** Swipes through `photos` with a counter. `renderPhoto` receives `{ photo, index, label }`. */
+/** Swipes through `photos`. `renderPhoto` receives `{ photo, index, label, isCurrent }`. */
 export function PhotoCarousel({ photos, size, initialIndex = 0, counterBottom, renderPhoto }) {
   const { t } = useTranslation();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -28,7 +28,7 @@ export function PhotoCarousel({ photos, size, initialIndex = 0, counterBottom, r
         onSnapToItem={setCurrentIndex}
         renderItem={({ item, index }) => {
           const label = t('explore.detail.photo', { number: index + 1, total: photos.length });
-          return renderPhoto({ photo: item, index, label });
+          return renderPhoto({ photo: item, index, label, isCurrent: index === currentIndex });
         }}
       />
       {photos.length > 1 && (
