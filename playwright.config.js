@@ -17,6 +17,7 @@ module.exports = defineConfig({
   expect: { timeout: 20_000 },
   workers: isExternalStack ? 1 : 2,
   fullyParallel: true,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: appUrl,

@@ -59,7 +59,9 @@ def test_notifications_of_an_outage_are_delivered_once_redis_is_back(deployment)
     deployment.redis.start()
 
     wait_until(is_outbox_empty)
-    assert deployment.smtp.recipients == [earlier_user.email, listing.seller.email, bidder.email]
+    # The worker's processes send in parallel, so the order is not defined.
+    expected_recipients = [earlier_user.email, listing.seller.email, bidder.email]
+    assert sorted(deployment.smtp.recipients) == sorted(expected_recipients)
 
 
 def test_open_socket_gets_the_next_bid_after_a_redis_restart(deployment):
