@@ -6,8 +6,8 @@ from rest_framework.test import APIClient
 from dev.fakes import InMemoryNotificationService
 from tests.deployment import Deployment
 from trato.accounts.tokens import create_token
+from trato.catalog.snapshot import clear_catalog_snapshot, get_catalog_snapshot
 from trato.catalog.starter.loader import load_starter_catalog
-from trato.marketplace.selectors.search import load_search_catalog
 
 pytest.register_assert_rewrite("tests.faults.invariants")
 
@@ -35,8 +35,20 @@ def _isolate_storage(settings, tmp_path):
 
 
 @pytest.fixture(autouse=True)
-def _clear_search_catalog():
-    load_search_catalog.cache_clear()
+def _clear_catalog_snapshot():
+    clear_catalog_snapshot()
+
+
+@pytest.fixture
+def django_assert_num_queries(django_assert_num_queries):
+    """Count the queries of a process whose catalog snapshot is current."""
+
+    def assert_query_count(expected_count):
+        clear_catalog_snapshot()
+        get_catalog_snapshot()
+        return django_assert_num_queries(expected_count)
+
+    return assert_query_count
 
 
 @pytest.fixture

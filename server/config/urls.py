@@ -1,6 +1,8 @@
 from django.urls import include, path
 
+# Django tries these in order, so the busiest come first.
 urlpatterns = [
+    path("", include("trato.marketplace.urls")),
     path("", include("trato.core.urls")),
     path("", include("trato.catalog.urls")),
     path("", include("trato.accounts.urls")),
@@ -8,7 +10,6 @@ urlpatterns = [
     path("", include("trato.pricing.operator_api")),
     path("", include("trato.pricing.urls")),
     path("", include("trato.notifications.urls")),
-    path("", include("trato.marketplace.urls")),
     path("", include("trato.credit.urls")),
     path("", include("trato.documents.urls")),
     path("", include("trato.moderation.urls")),

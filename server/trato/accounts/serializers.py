@@ -9,15 +9,16 @@ from trato.catalog.models import City
 from trato.catalog.serializers import CitySerializer
 from trato.core.errors import InvalidFieldError
 from trato.core.fields import ContactField, PhoneField
+from trato.core.serializers import ResponseSerializer
 
 
-class PartnerSerializer(serializers.ModelSerializer[Partner]):
+class PartnerSerializer(ResponseSerializer[Partner]):
     class Meta:
         model = Partner
         fields = ("id", "kind", "name", "is_active")
 
 
-class UserSerializer(serializers.ModelSerializer[User]):
+class UserSerializer(ResponseSerializer[User]):
     """The signed-in user's own account."""
 
     role = serializers.ChoiceField(User.Role.choices, source="effective_role")

@@ -33,11 +33,7 @@ class VehicleModel(models.Model):
 
     @property
     def full_name(self) -> str:
-        return format_model_name(self.make.name, self.name, self.is_other)
-
-
-def format_model_name(make_name: str, model_name: str, is_other: bool) -> str:
-    return make_name if is_other else f"{make_name} {model_name}"
+        return self.make.name if self.is_other else f"{self.make.name} {self.name}"
 
 
 class City(models.Model):

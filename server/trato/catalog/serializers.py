@@ -5,6 +5,7 @@ from rest_framework import serializers
 from trato.catalog.fields import MAX_CATALOG_ID
 from trato.catalog.models import City, Make, RegulatoryRate, VehicleModel, VehicleType
 from trato.core.fields import QueryIntegerField
+from trato.core.serializers import ResponseSerializer
 
 
 class MakeQuerySerializer(serializers.Serializer[Any]):
@@ -19,25 +20,25 @@ class CityQuerySerializer(serializers.Serializer[Any]):
     search = serializers.CharField(max_length=80, allow_blank=True, default="")
 
 
-class MakeSerializer(serializers.ModelSerializer[Make]):
+class MakeSerializer(ResponseSerializer[Make]):
     class Meta:
         model = Make
         fields = ("id", "name", "is_other")
 
 
-class VehicleModelSerializer(serializers.ModelSerializer[VehicleModel]):
+class VehicleModelSerializer(ResponseSerializer[VehicleModel]):
     class Meta:
         model = VehicleModel
         fields = ("id", "name", "vehicle_type", "first_year", "last_year", "is_other")
 
 
-class CitySerializer(serializers.ModelSerializer[City]):
+class CitySerializer(ResponseSerializer[City]):
     class Meta:
         model = City
         fields = ("id", "name", "department")
 
 
-class RegulatoryRateSerializer(serializers.ModelSerializer[RegulatoryRate]):
+class RegulatoryRateSerializer(ResponseSerializer[RegulatoryRate]):
     value = serializers.FloatField()
 
     class Meta:

@@ -12,6 +12,7 @@ from trato.catalog.serializers import RegulatoryRateSerializer
 from trato.catalog.vehicle_limits import get_max_year, validate_year
 from trato.core.errors import InvalidFieldError
 from trato.core.fields import StrictIntegerField
+from trato.core.serializers import ResponseSerializer
 
 MAX_ALIAS_COUNT = 40
 PERCENTAGE_KINDS = (RegulatoryRate.Kind.USURY_CAP, RegulatoryRate.Kind.WITHHOLDING_TAX)
@@ -88,13 +89,13 @@ class RateInputSerializer(serializers.Serializer[Any]):
         return attrs
 
 
-class OperatorMakeSerializer(serializers.ModelSerializer[Make]):
+class OperatorMakeSerializer(ResponseSerializer[Make]):
     class Meta:
         model = Make
         fields = ("id", "name", "aliases")
 
 
-class OperatorVehicleModelSerializer(serializers.ModelSerializer[VehicleModel]):
+class OperatorVehicleModelSerializer(ResponseSerializer[VehicleModel]):
     class Meta:
         model = VehicleModel
         fields = ("id", "name", "vehicle_type", "aliases", "first_year", "last_year")

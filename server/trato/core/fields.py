@@ -1,8 +1,12 @@
 """Serializer fields shared by every API."""
 
+from functools import cached_property
 from typing import Any
+from zoneinfo import ZoneInfo
 
 import phonenumbers
+from django.conf import settings
+from django.utils import timezone
 from rest_framework import serializers
 
 MAX_MONEY_AMOUNT = 100_000_000_000
@@ -34,6 +38,32 @@ class MoneyField(StrictIntegerField):
         self, *, min_value: int = 1, max_value: int = MAX_MONEY_AMOUNT, **kwargs: Any
     ) -> None:
         super().__init__(min_value=min_value, max_value=max_value, **kwargs)
+
+
+class LocalDateTimeField(serializers.DateTimeField):
+    """Always in TIME_ZONE. DRF's own field looks up the request's time zone for every value."""
+
+    def default_timezone(self) -> ZoneInfo:
+        return timezone.get_default_timezone()
+
+
+class MediaUrlMixin:
+    """For a field or serializer. DRF's FileField resolves the host again for every row."""
+
+    context: dict[str, Any]
+
+    def build_media_url(self, file_name: str) -> str | None:
+        """A public file's name is random, and needs no quoting."""
+        return self._media_root_url + file_name if file_name else None
+
+    @cached_property
+    def _media_root_url(self) -> str:
+        return str(self.context["request"].build_absolute_uri(settings.MEDIA_URL))
+
+
+class MediaUrlField(MediaUrlMixin, serializers.URLField):
+    def to_representation(self, file: Any) -> Any:
+        return self.build_media_url(file.name)
 
 
 class PhoneField(serializers.CharField):

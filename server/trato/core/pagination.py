@@ -2,9 +2,8 @@ import json
 from collections.abc import Sequence
 from typing import Any
 
-from django.contrib.postgres.expressions import ArraySubquery
 from django.core.exceptions import ValidationError
-from django.db.models import BooleanField, F, Field, Func, Value
+from django.db.models import F, Field, Func, Value
 from django.db.models.lookups import GreaterThan, LessThan
 from django.utils.http import urlsafe_base64_decode, urlsafe_base64_encode
 from rest_framework.pagination import BasePagination
@@ -19,14 +18,6 @@ from trato.core.errors import InvalidFieldError
 class Row(Func):
     function = "ROW"
     output_field = Field()
-
-
-class EqualsAny(Func):
-    """PostgreSQL applies `= ANY(array)` before any join, and `IN (subquery)` after them."""
-
-    template = "%(expressions)s)"
-    arg_joiner = " = ANY("
-    output_field = BooleanField()
 
 
 class KeysetPagination(BasePagination):
@@ -54,15 +45,12 @@ class KeysetPagination(BasePagination):
                 comparison(Row(*map(F, key_names)), Row(*_decode_cursor(cursor, key_fields)))
             )
 
-        rows = list(self.limit_queryset(queryset, self.page_size + 1))
+        rows = list(queryset[: self.page_size + 1])
         page = rows[: self.page_size]
         if len(rows) > self.page_size:
             next_cursor = _encode_cursor(page[-1], key_names)
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", next_cursor)
         return page
-
-    def limit_queryset(self, queryset: Any, row_count: int) -> Any:
-        return queryset[:row_count]
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"next": self.next_url, "results": data})
@@ -76,14 +64,6 @@ class KeysetPagination(BasePagination):
 
     def get_schema_operation_parameters(self, view: APIView) -> list[dict[str, Any]]:
         return [{"name": "cursor", "in": "query", "required": False, "schema": {"type": "string"}}]
-
-
-class DeferredJoinPagination(KeysetPagination):
-    """For a list that no index orders: sorts bare ids, and joins only the page's rows."""
-
-    def limit_queryset(self, queryset: Any, row_count: int) -> Any:
-        page_ids = ArraySubquery(queryset.values("id")[:row_count])
-        return queryset.filter(EqualsAny(F("id"), page_ids))
 
 
 class SinglePagePagination(KeysetPagination):

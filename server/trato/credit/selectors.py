@@ -28,14 +28,14 @@ def list_advisors(partner_id: UUID) -> QuerySet[User]:
 
 
 def list_applications(user: User) -> QuerySet[CreditApplication]:
-    responses = (
-        LenderResponse.objects.select_related("partner", "advisor")
-        .prefetch_related("replies")
-        .order_by("partner__name")
+    """Each has `response_list`, and each response `reply_list`: lists are cheaper than managers."""
+    responses = LenderResponse.objects.select_related("partner", "advisor").order_by(
+        "partner__name"
     )
-    return user.credit_applications.prefetch_related(Prefetch("responses", responses)).order_by(
-        "-created_at"
-    )
+    return user.credit_applications.prefetch_related(
+        Prefetch("responses", responses, to_attr="response_list"),
+        Prefetch("response_list__replies", to_attr="reply_list"),
+    ).order_by("-created_at")
 
 
 def get_application(*, user: User, application_id: UUID) -> CreditApplication:

@@ -17,14 +17,14 @@ from trato.marketplace.api import (
 )
 
 urlpatterns = [
+    *listing_collection.urlpatterns,
+    *listing_detail.urlpatterns,
     *bids.urlpatterns,
     *bids_inbox.urlpatterns,
     *consignments.urlpatterns,
     *dealer_staff.urlpatterns,
     *dealer_offers.urlpatterns,
     *inquiries.urlpatterns,
-    *listing_collection.urlpatterns,
-    *listing_detail.urlpatterns,
     *favourites.urlpatterns,
     *introductions.urlpatterns,
     *listings.urlpatterns,

@@ -12,7 +12,6 @@ from trato.marketplace.models.introduction import OPEN_INTRODUCTION_STATUSES
 from trato.marketplace.selectors.consignments import count_pending_consignments
 from trato.marketplace.selectors.inquiries import count_pending_inquiries
 from trato.marketplace.selectors.public_listings import REFERENCE_PRICES
-from trato.marketplace.selectors.relations import VEHICLE_RELATIONS
 from trato.moderation.models import PartnerApplication, Report
 from trato.pricing.models import PriceReference
 
@@ -44,7 +43,7 @@ def get_partner(partner_id: UUID) -> Partner:
 
 
 def list_reports(*, is_resolved: bool) -> QuerySet[Report]:
-    reports = Report.objects.select_related(*VEHICLE_RELATIONS)
+    reports = Report.objects.select_related("listing")
     if is_resolved:
         return reports.exclude(status=Report.Status.OPEN).order_by("-decided_at")
     return reports.filter(status=Report.Status.OPEN).order_by("created_at")
@@ -54,7 +53,7 @@ def get_report(report_id: UUID) -> Report:
     open_introductions = Introduction.objects.filter(
         listing=OuterRef("id"), status__in=OPEN_INTRODUCTION_STATUSES
     )
-    listings = Listing.objects.select_related("model__make", "city", "seller").annotate(
+    listings = Listing.objects.select_related("seller").annotate(
         reference_prices=REFERENCE_PRICES,
         has_open_introduction=Exists(open_introductions),
         open_report_count=Count("reports", filter=Q(reports__status=Report.Status.OPEN)),

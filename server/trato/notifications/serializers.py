@@ -2,10 +2,11 @@ from typing import Any
 
 from rest_framework import serializers
 
+from trato.core.serializers import ResponseSerializer
 from trato.notifications.models import MUTABLE_CATEGORIES, Notification
 
 
-class NotificationSerializer(serializers.ModelSerializer[Notification]):
+class NotificationSerializer(ResponseSerializer[Notification]):
     target_params = serializers.DictField(child=serializers.CharField())
 
     class Meta:

@@ -17,6 +17,7 @@ from trato.catalog.models import VehicleModel
 from trato.catalog.vehicle_limits import validate_year
 from trato.core.fields import MoneyField, QueryIntegerField, StrictIntegerField
 from trato.core.requests import parse_body, parse_query
+from trato.core.serializers import ResponseSerializer
 from trato.pricing.models import MAX_SOURCE_LENGTH, MIN_REFERENCE_PRICE, PriceReference
 from trato.pricing.references import save_price_reference
 
@@ -35,7 +36,7 @@ class OperatorPriceCreateSerializer(OperatorPriceUpdateSerializer):
     model_id = CatalogIdField(source="model", queryset=VehicleModel.objects.filter(is_other=False))
 
 
-class OperatorPriceSerializer(serializers.ModelSerializer[PriceReference]):
+class OperatorPriceSerializer(ResponseSerializer[PriceReference]):
     class Meta:
         model = PriceReference
         fields = ("id", "year", "source", "median_price", "updated_at")

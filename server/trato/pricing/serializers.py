@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from trato.catalog import vehicle_limits
 from trato.core.fields import QueryIntegerField
+from trato.core.serializers import ResponseSerializer
 from trato.pricing.models import PriceReference
 
 
@@ -20,7 +21,7 @@ class PriceGuideQuerySerializer(serializers.Serializer[Any]):
     )
 
 
-class PriceSourceSerializer(serializers.ModelSerializer[PriceReference]):
+class PriceSourceSerializer(ResponseSerializer[PriceReference]):
     class Meta:
         model = PriceReference
         fields = ("source", "median_price", "updated_at")

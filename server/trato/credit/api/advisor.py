@@ -17,6 +17,7 @@ from trato.catalog.serializers import CitySerializer
 from trato.core.errors import InvalidFieldError
 from trato.core.fields import StrictIntegerField
 from trato.core.requests import parse_body, parse_query
+from trato.core.serializers import ResponseSerializer
 from trato.credit import selectors
 from trato.credit.api import fields
 from trato.credit.models import ADVISOR_STATUSES, CreditApplication, LenderResponse
@@ -53,13 +54,13 @@ class LenderAnswerSerializer(serializers.Serializer[Any]):
         return attrs
 
 
-class AssignedAdvisorSerializer(serializers.ModelSerializer[User]):
+class AssignedAdvisorSerializer(ResponseSerializer[User]):
     class Meta:
         model = User
         fields = ("id", "full_name")
 
 
-class AdvisorApplicationSummarySerializer(serializers.ModelSerializer[CreditApplication]):
+class AdvisorApplicationSummarySerializer(ResponseSerializer[CreditApplication]):
     class Meta:
         model = CreditApplication
         fields: tuple[str, ...] = (
@@ -93,7 +94,7 @@ class AdvisorApplicationSerializer(AdvisorApplicationSummarySerializer):
         )
 
 
-class AdvisorQueueRowSerializer(serializers.ModelSerializer[LenderResponse]):
+class AdvisorQueueRowSerializer(ResponseSerializer[LenderResponse]):
     application = AdvisorApplicationSummarySerializer()
     advisor = AssignedAdvisorSerializer(allow_null=True)
 

@@ -18,6 +18,7 @@ from trato.core.fields import MoneyField
 from trato.core.pagination import SinglePagePagination
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body
+from trato.core.serializers import ResponseSerializer
 from trato.credit import selectors
 from trato.credit.api import fields
 from trato.credit.models import CreditApplication, LenderResponse
@@ -63,7 +64,7 @@ class ApplicantReplyInputSerializer(serializers.Serializer[Any]):
     text = serializers.CharField(max_length=fields.MAX_MESSAGE_LENGTH)
 
 
-class LenderResponseSerializer(serializers.ModelSerializer[LenderResponse]):
+class LenderResponseSerializer(ResponseSerializer[LenderResponse]):
     """A lender's answer, as the applicant sees it."""
 
     lender = fields.LenderSerializer(source="partner")
@@ -71,7 +72,7 @@ class LenderResponseSerializer(serializers.ModelSerializer[LenderResponse]):
     advisor_phone = serializers.CharField(source="advisor.contact_phone", allow_null=True)
     advisor_email = serializers.CharField(source="advisor.email", allow_null=True)
     approved_monthly_rate = fields.MonthlyRateField(allow_null=True)
-    replies = fields.ApplicantReplySerializer(many=True)
+    replies = fields.ApplicantReplySerializer(source="reply_list", many=True)
 
     class Meta:
         model = LenderResponse
@@ -92,8 +93,8 @@ class LenderResponseSerializer(serializers.ModelSerializer[LenderResponse]):
         )
 
 
-class CreditApplicationSerializer(serializers.ModelSerializer[CreditApplication]):
-    responses = LenderResponseSerializer(many=True)
+class CreditApplicationSerializer(ResponseSerializer[CreditApplication]):
+    responses = LenderResponseSerializer(source="response_list", many=True)
 
     class Meta:
         model = CreditApplication

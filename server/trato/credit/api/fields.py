@@ -7,6 +7,7 @@ from rest_framework import serializers
 
 from trato.accounts.models import Partner
 from trato.core.fields import MoneyField, StrictIntegerField
+from trato.core.serializers import ResponseSerializer
 from trato.credit.models import ApplicantReply
 
 MAX_MESSAGE_LENGTH = 1000
@@ -37,13 +38,13 @@ class MonthlyRateField(serializers.DecimalField):
         )
 
 
-class LenderSerializer(serializers.ModelSerializer[Partner]):
+class LenderSerializer(ResponseSerializer[Partner]):
     class Meta:
         model = Partner
         fields = ("id", "name")
 
 
-class ApplicantReplySerializer(serializers.ModelSerializer[ApplicantReply]):
+class ApplicantReplySerializer(ResponseSerializer[ApplicantReply]):
     class Meta:
         model = ApplicantReply
         fields = ("id", "question", "text", "created_at")

@@ -3,12 +3,13 @@ from rest_framework import serializers
 from rest_framework.generics import ListAPIView
 
 from trato.accounts.permissions import IsOperator
+from trato.core.serializers import ResponseSerializer
 from trato.credit.api.fields import LenderSerializer
 from trato.credit.models import LenderResponse
 from trato.credit.selectors import list_lender_deliveries
 
 
-class LenderDeliverySerializer(serializers.ModelSerializer[LenderResponse]):
+class LenderDeliverySerializer(ResponseSerializer[LenderResponse]):
     """An undelivered request. It holds nothing of the applicant or their finances."""
 
     lender = LenderSerializer(source="partner")

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from trato.core.fields import MoneyField
+from trato.core.serializers import ResponseSerializer
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import Bid, Introduction
 
@@ -11,7 +12,7 @@ class BidAmountSerializer(serializers.Serializer[Any]):
     amount = MoneyField()
 
 
-class BidSerializer(serializers.ModelSerializer[Bid]):
+class BidSerializer(ResponseSerializer[Bid]):
     """A bid with no identity. The introduction fields are null unless it was accepted."""
 
     introduction_id = serializers.UUIDField(source="introduction.id", allow_null=True)

@@ -17,13 +17,14 @@ from rest_framework.views import APIView
 from trato.accounts.authentication import get_user
 from trato.accounts.permissions import IsMember
 from trato.core.rate_limits import enforce_rate_limit
+from trato.core.serializers import ResponseSerializer
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import Consignment, Listing
 from trato.marketplace.selectors import consignments as selectors
 from trato.marketplace.services import consignments as services
 
 
-class ConsignmentSerializer(serializers.ModelSerializer[Consignment]):
+class ConsignmentSerializer(ResponseSerializer[Consignment]):
     class Meta:
         model = Consignment
         fields = ("id", "status", "operator_note", "sale_price", "created_at")

@@ -1,20 +1,18 @@
 from typing import Any
 
 import django_filters
-from django import forms
 from django.db.models import QuerySet
-from django.http import QueryDict
-from drf_spectacular.utils import extend_schema_field
 from rest_framework.generics import ListAPIView
 
 from trato.accounts.authentication import get_optional_user
 from trato.catalog.fields import MAX_CATALOG_ID
 from trato.catalog.models import VehicleType
 from trato.core.fields import MAX_MONEY_AMOUNT
+from trato.core.filters import OptionalFilterSet, WholeNumberFilter
 from trato.marketplace.api.listing_cards import ListingCardSerializer
 from trato.marketplace.models import Listing
 from trato.marketplace.models.explore_indexes import SORT_COLUMNS
-from trato.marketplace.selectors.public_listings import list_card_rows
+from trato.marketplace.selectors.public_listings import list_explore_rows
 from trato.marketplace.selectors.search import build_search_condition
 
 MAX_YEAR_FILTER = 9999
@@ -22,21 +20,15 @@ MAX_SEARCH_LENGTH = 80
 ORDERINGS = [prefix + column for column in SORT_COLUMNS for prefix in ("", "-")]
 
 
-class WholeNumberFormField(forms.IntegerField):
-    """Accepts digits only. Django's own field reads "150.000" as 150."""
-
-    def to_python(self, value: Any) -> int | None:
-        if value and not value.isdecimal():
-            raise forms.ValidationError(self.error_messages["invalid"], code="invalid")
-        return super().to_python(value)
+def apply_search(rows: QuerySet[Listing], name: str, text: str) -> QuerySet[Listing]:
+    return rows.filter(build_search_condition(text))
 
 
-@extend_schema_field(int)
-class WholeNumberFilter(django_filters.Filter):  # type: ignore[misc]
-    field_class = WholeNumberFormField
+def apply_ordering(rows: QuerySet[Listing], name: str, column: str) -> QuerySet[Listing]:
+    return rows.order_by(column)
 
 
-class ExploreFilterSet(django_filters.FilterSet):  # type: ignore[misc]
+class ExploreFilterSet(OptionalFilterSet):
     make_id = WholeNumberFilter(max_value=MAX_CATALOG_ID)
     model_id = WholeNumberFilter(max_value=MAX_CATALOG_ID)
     city_id = WholeNumberFilter(max_value=MAX_CATALOG_ID)
@@ -45,23 +37,10 @@ class ExploreFilterSet(django_filters.FilterSet):  # type: ignore[misc]
     price_min = WholeNumberFilter("asking_price", "gte", max_value=MAX_MONEY_AMOUNT)
     price_max = WholeNumberFilter("asking_price", "lte", max_value=MAX_MONEY_AMOUNT)
     vehicle_type = django_filters.ChoiceFilter(choices=VehicleType.choices)
-    search = django_filters.CharFilter(method="apply_search", max_length=MAX_SEARCH_LENGTH)
+    search = django_filters.CharFilter(method=apply_search, max_length=MAX_SEARCH_LENGTH)
     ordering = django_filters.ChoiceFilter(
-        method="apply_ordering", choices=[(ordering, ordering) for ordering in ORDERINGS]
+        method=apply_ordering, choices=[(ordering, ordering) for ordering in ORDERINGS]
     )
-
-    def __init__(self, data: QueryDict, **options: Any) -> None:
-        # django-filter deep-copies every base filter twice per request, used or not.
-        self.base_filters = {
-            name: base_filter for name, base_filter in self.declared_filters.items() if name in data
-        }
-        super().__init__(data, **options)
-
-    def apply_search(self, rows: QuerySet[Listing], name: str, text: str) -> QuerySet[Listing]:
-        return rows.filter(build_search_condition(text))
-
-    def apply_ordering(self, rows: QuerySet[Listing], name: str, column: str) -> QuerySet[Listing]:
-        return rows.order_by(column)
 
 
 class ExploreView(ListAPIView[Any]):
@@ -71,5 +50,4 @@ class ExploreView(ListAPIView[Any]):
     filterset_class = ExploreFilterSet
 
     def get_queryset(self) -> QuerySet[Listing, Any]:
-        rows = list_card_rows(get_optional_user(self.request))
-        return rows.filter(status=Listing.Status.ACTIVE).order_by("-published_at")
+        return list_explore_rows(get_optional_user(self.request))

@@ -6,10 +6,14 @@ from rest_framework import serializers
 
 from trato.accounts.authentication import get_user
 from trato.accounts.models import User
+from trato.catalog.snapshot import get_city
+from trato.core.serializers import ResponseSerializer
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import Introduction, Listing
 from trato.marketplace.models.checklist import ChecklistStep
 from trato.marketplace.models.introduction import IntroductionRole
+
+CHECKLIST_STEPS = ChecklistStep.values
 
 
 class IntroductionPartySerializer(serializers.Serializer[Any]):
@@ -24,7 +28,7 @@ class IntroductionPartySerializer(serializers.Serializer[Any]):
     )
 
 
-class IntroductionVehicleSerializer(serializers.ModelSerializer[Listing]):
+class IntroductionVehicleSerializer(ResponseSerializer[Listing]):
     make_name = serializers.SerializerMethodField(help_text="Empty when not in the catalog.")
     model_name = serializers.SerializerMethodField(help_text="Empty when not in the catalog.")
 
@@ -34,10 +38,10 @@ class IntroductionVehicleSerializer(serializers.ModelSerializer[Listing]):
         read_only_fields = fields
 
     def get_make_name(self, listing: Listing) -> str:
-        return "" if listing.model.make.is_other else listing.model.make.name
+        return "" if listing.catalog_model.make.is_other else listing.catalog_model.make.name
 
     def get_model_name(self, listing: Listing) -> str:
-        return "" if listing.model.is_other else listing.model.name
+        return "" if listing.catalog_model.is_other else listing.catalog_model.name
 
 
 class ChecklistItemSerializer(serializers.Serializer[Any]):
@@ -45,13 +49,13 @@ class ChecklistItemSerializer(serializers.Serializer[Any]):
     completed_by = serializers.ChoiceField(IntroductionRole.choices, allow_null=True)
 
 
-class IntroductionSerializer(serializers.ModelSerializer[Introduction]):
+class IntroductionSerializer(ResponseSerializer[Introduction]):
     """After a failure, `seller`, `buyer` and `vehicle` are null. A deleted party is null."""
 
     role = serializers.SerializerMethodField()
     listing = VehicleSummarySerializer()
-    is_listing_reopenable = serializers.BooleanField()
-    dealer_name = serializers.CharField(source="dealer_offer.partner.name", allow_null=True)
+    is_listing_reopenable = serializers.SerializerMethodField()
+    dealer_name = serializers.CharField(allow_null=True)
     vehicle = serializers.SerializerMethodField()
     seller = serializers.SerializerMethodField()
     buyer = serializers.SerializerMethodField()
@@ -79,6 +83,10 @@ class IntroductionSerializer(serializers.ModelSerializer[Introduction]):
     def get_role(self, introduction: Introduction) -> str:
         return introduction.get_role(self._get_viewer())
 
+    def get_is_listing_reopenable(self, introduction: Any) -> bool:
+        is_reserved = introduction.listing.status == Listing.Status.OFFER_ACCEPTED
+        return is_reserved and not introduction.has_current_introduction
+
     @extend_schema_field(IntroductionVehicleSerializer(allow_null=True))
     def get_vehicle(self, introduction: Introduction) -> Any:
         if introduction.status == Introduction.Status.FAILED:
@@ -98,9 +106,9 @@ class IntroductionSerializer(serializers.ModelSerializer[Introduction]):
         )
 
     @extend_schema_field(ChecklistItemSerializer(many=True))
-    def get_checklist(self, introduction: Introduction) -> list[dict[str, str | None]]:
-        roles = {row.step: row.completed_by for row in introduction.completed_steps.all()}
-        return [{"step": step, "completed_by": roles.get(step)} for step in ChecklistStep.values]
+    def get_checklist(self, introduction: Any) -> list[dict[str, str | None]]:
+        roles = dict(introduction.step_completions)
+        return [{"step": step, "completed_by": roles.get(step)} for step in CHECKLIST_STEPS]
 
     @cached_property
     def _vehicle_serializer(self) -> IntroductionVehicleSerializer:
@@ -123,7 +131,7 @@ class IntroductionSerializer(serializers.ModelSerializer[Introduction]):
             "full_name": party.full_name,
             "phone": party.contact_phone,
             "email": party.email,
-            "city_name": party.city.name if party.city else None,
+            "city_name": get_city(party.city_id).name if party.city_id else None,
             "shares_id_number": shares_id_number,
             "id_type": party.id_type if is_id_visible else None,
             "id_number": party.id_number if is_id_visible else None,

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -10,7 +11,6 @@ from rest_framework.views import APIView
 
 from trato.accounts.authentication import get_user
 from trato.accounts.permissions import IsMember, IsOperator
-from trato.core.pagination import DeferredJoinPagination
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body, parse_query
 from trato.marketplace.api.introduction_serializers import (
@@ -37,11 +37,14 @@ class IntroductionListView(ListAPIView[Introduction]):
     """The introductions in which the user is the seller or the buyer."""
 
     serializer_class = IntroductionSerializer
-    pagination_class = DeferredJoinPagination
     filter_backends = ()
 
-    def get_queryset(self) -> QuerySet[Introduction]:
-        return selectors.select_details(selectors.list_party_introductions(get_user(self.request)))
+    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        # No index orders both sides together, so the page is chosen before anything is joined.
+        keys = selectors.list_party_introductions(get_user(request)).values("id", "created_at")
+        page_ids = [key["id"] for key in self.paginate_queryset(keys) or []]
+        introductions = selectors.load_introductions(page_ids)
+        return self.get_paginated_response(self.get_serializer(introductions, many=True).data)
 
 
 @extend_schema_view(get=extend_schema(parameters=[IntroductionQuerySerializer]))
@@ -54,7 +57,7 @@ class OperatorIntroductionListView(ListAPIView[Introduction]):
 
     def get_queryset(self) -> QuerySet[Introduction]:
         query = parse_query(IntroductionQuerySerializer, self.request)
-        return selectors.select_details(Introduction.objects.filter(status=query["status"]))
+        return selectors.list_introductions(**query)
 
 
 class IntroductionView(APIView):

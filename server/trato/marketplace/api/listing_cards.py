@@ -1,12 +1,13 @@
-from functools import cached_property
 from typing import Any
 
-from django.conf import settings
 from django.utils import timezone
 from rest_framework import serializers
 
-from trato.catalog.models import VehicleType, format_model_name
+from trato.catalog.models import VehicleType
+from trato.catalog.snapshot import get_city
+from trato.core.fields import MediaUrlMixin
 from trato.marketplace.models import Listing
+from trato.marketplace.models.vehicle import format_vehicle_title
 from trato.pricing.guide import calculate_price_guide
 from trato.pricing.rating import PriceRating, rate_price
 
@@ -30,7 +31,7 @@ def calculate_price_rating(columns: dict[str, Any]) -> PriceRating | None:
     return rate_price(columns["asking_price"], guide_prices) if guide_prices else None
 
 
-class ListingCardSerializer(serializers.Serializer[dict[str, Any]]):
+class ListingCardSerializer(MediaUrlMixin, serializers.Serializer[dict[str, Any]]):
     """A row of `list_card_rows`."""
 
     id = serializers.UUIDField()
@@ -57,16 +58,11 @@ class ListingCardSerializer(serializers.Serializer[dict[str, Any]]):
         return {name: values[name] for name in self._declared_fields}
 
     def compute_values(self, row: dict[str, Any]) -> dict[str, Any]:
-        name = format_model_name(row["make__name"], row["model__name"], row["model__is_other"])
-        thumbnail = row["cover_thumbnail"]
         return {
-            "title": f"{name} {row['year']}",
-            "city_name": row["city__name"],
-            "thumbnail_url": self.media_url + thumbnail if thumbnail else None,
+            "title": format_vehicle_title(row["model_id"], row["year"]),
+            "city_name": get_city(row["city_id"]).name,
+            "thumbnail_url": self.build_media_url(row["cover_thumbnail"]),
             "price_rating": calculate_price_rating(row),
+            "is_favourite": row.get("is_favourite", False),
             "published_at": row["published_at"].astimezone(timezone.get_default_timezone()),
         }
-
-    @cached_property
-    def media_url(self) -> str:
-        return str(self.context["request"].build_absolute_uri(settings.MEDIA_URL))

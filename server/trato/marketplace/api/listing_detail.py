@@ -10,6 +10,7 @@ from rest_framework.reverse import reverse
 from rest_framework.views import APIView
 
 from trato.accounts.authentication import get_optional_user
+from trato.core.serializers import ResponseSerializer
 from trato.marketplace.api.listing_cards import (
     PRICE_RATING_SCHEMA,
     calculate_guide_prices,
@@ -24,7 +25,7 @@ from trato.pricing.rating import PriceRating
 from trato.pricing.serializers import BandPricesSerializer
 
 
-class PublicLegalDeclarationSerializer(serializers.ModelSerializer[Listing]):
+class PublicLegalDeclarationSerializer(ResponseSerializer[Listing]):
     """The seller's own statement. Null means undeclared."""
 
     class Meta:

@@ -86,8 +86,8 @@ class ListingUpdateSerializer(ListingCreationSerializer):
 class OwnListingSerializer(VehicleSummarySerializer):
     """Reads the annotations of `list_own_listings`."""
 
-    make_name = serializers.CharField(source="model.make.name")
-    model_name = serializers.CharField(source="model.name")
+    make_name = serializers.CharField(source="catalog_model.make.name")
+    model_name = serializers.CharField(source="catalog_model.name")
     days_live = serializers.SerializerMethodField()
     dealer_offers_available = serializers.BooleanField(source="is_eligible_for_dealer_offers")
     dealer_offer_count = serializers.IntegerField(help_text="Open offers.")

@@ -10,8 +10,10 @@ from rest_framework.views import APIView
 
 from trato.accounts.authentication import get_user
 from trato.accounts.permissions import IsMember
+from trato.core.fields import MediaUrlField
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body
+from trato.core.serializers import ResponseSerializer
 from trato.marketplace.models import Photo
 from trato.marketplace.services.photos import create_photo
 
@@ -20,9 +22,9 @@ class PhotoUploadSerializer(serializers.Serializer[Any]):
     file = serializers.FileField()
 
 
-class PublicPhotoSerializer(serializers.ModelSerializer[Photo]):
-    url = serializers.FileField(source="image")
-    thumbnail_url = serializers.FileField(source="thumbnail")
+class PublicPhotoSerializer(ResponseSerializer[Photo]):
+    url = MediaUrlField(source="image")
+    thumbnail_url = MediaUrlField(source="thumbnail")
 
     class Meta:
         model = Photo

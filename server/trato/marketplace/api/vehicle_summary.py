@@ -1,13 +1,12 @@
-from rest_framework import serializers
-
+from trato.core.fields import MediaUrlField
+from trato.core.serializers import ResponseSerializer
 from trato.marketplace.models import Listing
 
 
-class VehicleSummarySerializer(serializers.ModelSerializer[Listing]):
+class VehicleSummarySerializer(ResponseSerializer[Listing]):
     """The public facts that identify a listing inside another resource."""
 
-    city_name = serializers.CharField(source="city.name")
-    thumbnail_url = serializers.FileField(source="cover_thumbnail", allow_null=True)
+    thumbnail_url = MediaUrlField(source="cover_thumbnail", allow_null=True)
 
     class Meta:
         model = Listing

@@ -1,6 +1,11 @@
 from django.db import models
 
 from trato.catalog.models import City, Make, VehicleModel, VehicleType
+from trato.catalog.snapshot import get_city, get_vehicle_model
+
+
+def format_vehicle_title(model_id: int, year: int) -> str:
+    return f"{get_vehicle_model(model_id).full_name} {year}"
 
 
 class Vehicle(models.Model):
@@ -35,7 +40,16 @@ class Vehicle(models.Model):
 
     @property
     def title(self) -> str:
-        return f"{self.model.full_name} {self.year}"
+        return format_vehicle_title(self.model_id, self.year)
+
+    @property
+    def catalog_model(self) -> VehicleModel:
+        """`model` with its make, read with no query."""
+        return get_vehicle_model(self.model_id)
+
+    @property
+    def city_name(self) -> str:
+        return get_city(self.city_id).name
 
 
 class LegalDeclaration(models.Model):

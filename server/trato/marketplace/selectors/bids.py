@@ -3,7 +3,6 @@ from django.db.models import QuerySet
 from trato.accounts.models import User
 from trato.marketplace.models import Bid, Listing
 from trato.marketplace.models.bid import OPEN_BID_STATUSES
-from trato.marketplace.selectors.relations import VEHICLE_RELATIONS
 
 
 def list_inbox_bids(listing: Listing) -> QuerySet[Bid]:
@@ -16,6 +15,6 @@ def list_user_bids(user: User) -> QuerySet[Bid]:
     """One bid per listing, newest first."""
     return (
         user.bids.filter(is_current=True)
-        .select_related("introduction", *VEHICLE_RELATIONS)
+        .select_related("introduction", "listing")
         .order_by("-created_at")
     )

@@ -1,7 +1,6 @@
 from django.db.models import QuerySet
 
 from trato.marketplace.models import Consignment, Listing
-from trato.marketplace.selectors.relations import VEHICLE_RELATIONS
 
 # Requests are a queue, the showroom has the operator's order, and the rest are a history.
 ORDERING_BY_STATUS: dict[str, str] = {
@@ -13,7 +12,7 @@ ORDERING_BY_STATUS: dict[str, str] = {
 def list_consignments(*, status: str) -> QuerySet[Consignment]:
     return (
         Consignment.objects.filter(status=status)
-        .select_related(*VEHICLE_RELATIONS, "listing__seller")
+        .select_related("listing__seller")
         .order_by(ORDERING_BY_STATUS.get(status, "-created_at"))
     )
 

@@ -12,7 +12,6 @@ from trato.marketplace.models.listing import (
     IS_OPEN_TO_DEALERS,
 )
 from trato.marketplace.selectors.public_listings import list_card_rows
-from trato.marketplace.selectors.relations import VEHICLE_RELATIONS
 
 
 def list_open_dealer_offers() -> QuerySet[DealerOffer]:
@@ -49,7 +48,7 @@ def list_firm_offers(dealer: User, *, status: str | None = None) -> QuerySet[Dea
     }
     return (
         DealerOffer.objects.filter(conditions[status], partner=dealer.partner)
-        .select_related("author", "introduction", *VEHICLE_RELATIONS)
+        .select_related("author", "introduction", "listing")
         .order_by("-created_at")
     )
 

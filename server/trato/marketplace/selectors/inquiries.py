@@ -2,17 +2,16 @@ from django.db.models import QuerySet
 
 from trato.accounts.models import User
 from trato.marketplace.models import Inquiry
-from trato.marketplace.selectors.relations import VEHICLE_RELATIONS
 
 
 def list_own_inquiries(author: User) -> QuerySet[Inquiry]:
-    return author.inquiries.select_related(*VEHICLE_RELATIONS).order_by("-created_at")
+    return author.inquiries.select_related("listing").order_by("-created_at")
 
 
 def list_inquiries(*, is_answered: bool) -> QuerySet[Inquiry]:
     return (
         Inquiry.objects.filter(answered_at__isnull=not is_answered)
-        .select_related(*VEHICLE_RELATIONS, "author")
+        .select_related("listing", "author")
         .order_by("-created_at" if is_answered else "created_at")
     )
 

@@ -17,22 +17,34 @@ class PlateAvailability:
     own_listing_id: UUID | None
 
 
+def _count_per_listing(rows: QuerySet[Any]) -> Subquery:
+    """A subquery runs for one page's listings only; a join would group all of the seller's."""
+    row_count = Func("id", function="COUNT", output_field=IntegerField())
+    return Subquery(rows.filter(listing=OuterRef("id")).values(row_count=row_count))
+
+
+def _select_latest(model: type[Introduction | Consignment], column: str) -> Subquery:
+    rows = model.objects.filter(listing=OuterRef("id")).order_by("-created_at")
+    return Subquery(rows.values(column)[:1])
+
+
+# Built once: resolving the subqueries costs more than running them.
+OWN_LISTINGS = (
+    Listing.objects.exclude(status=Listing.Status.WITHDRAWN, takedown_reason="")
+    .annotate(
+        introduction_id=_select_latest(Introduction, "id"),
+        introduction_status=_select_latest(Introduction, "status"),
+        consignment_status=_select_latest(Consignment, "status"),
+        unanswered_question_count=_count_per_listing(Question.objects.filter(answered_at=None)),
+    )
+    .order_by("-created_at")
+)
+
+
 def list_own_listings(seller: User) -> QuerySet[Listing]:
     """Deleted listings are left out. One that the operator took down stays, with its reason."""
-    introductions = Introduction.objects.filter(listing=OuterRef("id")).order_by("-created_at")
-    consignments = Consignment.objects.filter(listing=OuterRef("id")).order_by("-created_at")
-    return (
-        Listing.objects.filter(seller=seller)
-        .exclude(status=Listing.Status.WITHDRAWN, takedown_reason="")
-        .select_related("model__make", "city")
-        .annotate(
-            introduction_id=Subquery(introductions.values("id")[:1]),
-            introduction_status=Subquery(introductions.values("status")[:1]),
-            consignment_status=Subquery(consignments.values("status")[:1]),
-            dealer_offer_count=_count_per_listing(list_open_dealer_offers()),
-            unanswered_question_count=_count_per_listing(Question.objects.filter(answered_at=None)),
-        )
-        .order_by("-created_at")
+    return OWN_LISTINGS.filter(seller=seller).annotate(
+        dealer_offer_count=_count_per_listing(list_open_dealer_offers())
     )
 
 
@@ -51,9 +63,3 @@ def get_plate_availability(*, seller: User, plate: str) -> PlateAvailability:
         is_available=all(seller_id == seller.id for _, seller_id in rows),
         own_listing_id=next((id_ for id_, seller_id in rows if seller_id == seller.id), None),
     )
-
-
-def _count_per_listing(rows: QuerySet[Any]) -> Subquery:
-    """A subquery runs for one page's listings only; a join would group all of the seller's."""
-    row_count = Func("id", function="COUNT", output_field=IntegerField())
-    return Subquery(rows.filter(listing=OuterRef("id")).values(row_count=row_count))

@@ -26,15 +26,13 @@ CARD_ROWS = Listing.objects.values(
     "id",
     "status",
     "vehicle_type",
-    "make__name",
-    "model__name",
-    "model__is_other",
+    "model_id",
     "year",
     "km",
     "owner_count",
     "accident_count",
     "transmission",
-    "city__name",
+    "city_id",
     "cover_thumbnail",
     "asking_price",
     "top_bid_amount",
@@ -43,6 +41,7 @@ CARD_ROWS = Listing.objects.values(
     "published_at",
     reference_prices=REFERENCE_PRICES,
 )
+EXPLORE_ROWS = CARD_ROWS.filter(status=Listing.Status.ACTIVE).order_by("-published_at")
 
 
 def list_visible_listings(viewer: User | None) -> QuerySet[Listing]:
@@ -61,9 +60,16 @@ def list_visible_listings(viewer: User | None) -> QuerySet[Listing]:
     return Listing.objects.filter(is_visible)
 
 
-def list_card_rows(viewer: User | None) -> QuerySet[Listing, Any]:
+def list_card_rows(viewer: User) -> QuerySet[Listing, Any]:
     """Return the columns of a card, as dicts, for listings of every status."""
     return CARD_ROWS.annotate(is_favourite=_build_is_favourite(viewer))
+
+
+def list_explore_rows(viewer: User | None) -> QuerySet[Listing, Any]:
+    """Return the card rows of active listings, newest first. A guest's lack `is_favourite`."""
+    if viewer is None:
+        return EXPLORE_ROWS.all()
+    return EXPLORE_ROWS.annotate(is_favourite=_build_is_favourite(viewer))
 
 
 def list_favourite_rows(user: User) -> QuerySet[Favourite, Any]:
@@ -78,7 +84,6 @@ def get_listing_detail(listing_id: UUID, *, viewer: User | None) -> Listing:
     )
     listings = (
         list_visible_listings(viewer)
-        .select_related("model__make", "city")
         .prefetch_related("photos")
         .annotate(
             reference_prices=REFERENCE_PRICES,

@@ -4,13 +4,13 @@ The text is matched against the catalog, whose size does not depend on the numbe
 """
 
 import re
-import time
 from dataclasses import dataclass
 from functools import lru_cache
 
 from django.db.models import Q
 
-from trato.catalog.models import City, VehicleModel, VehicleType
+from trato.catalog.models import VehicleType
+from trato.catalog.snapshot import CatalogSnapshot, get_catalog_snapshot
 from trato.core.text import normalize_search_text
 
 STOP_WORDS = frozenset({"de", "del", "el", "en", "la", "marca", "modelo", "in"})
@@ -21,7 +21,6 @@ VEHICLE_TYPE_BY_WORD = {
 WORD_PATTERN = re.compile(r"[^\W_]+")
 NAME_PART_PATTERN = re.compile(r"[^\W\d_]+|\d+")
 YEAR_PATTERN = re.compile(r"(19|20)[0-9]{2}")
-CATALOG_REFRESH_SECONDS = 60
 
 
 @dataclass(frozen=True)
@@ -32,10 +31,9 @@ class SearchCatalog:
 
 
 @lru_cache(maxsize=1)
-def load_search_catalog(period_number: int) -> SearchCatalog:
-    """Each process reads the catalog once per `period_number`, not once per search."""
-    models = VehicleModel.objects.select_related("make")
-    cities = City.objects.filter(is_other=False)
+def _build_search_catalog(snapshot: CatalogSnapshot) -> SearchCatalog:
+    models = snapshot.vehicle_models.values()
+    cities = [city for city in snapshot.cities.values() if not city.is_other]
     return SearchCatalog(
         model_terms={
             model.id: _build_terms(model.full_name, *model.make.aliases, *model.aliases)
@@ -49,7 +47,7 @@ def load_search_catalog(period_number: int) -> SearchCatalog:
 def build_search_condition(text: str) -> Q:
     """Every word of `text` must start a word of the make, model or city, or be the year."""
     words = set(WORD_PATTERN.findall(normalize_search_text(text))) - STOP_WORDS
-    catalog = load_search_catalog(int(time.time() // CATALOG_REFRESH_SECONDS))
+    catalog = _build_search_catalog(get_catalog_snapshot())
 
     condition = Q()
     # Words that match only models are intersected here. As separate conditions, PostgreSQL

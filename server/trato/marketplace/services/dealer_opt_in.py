@@ -36,7 +36,7 @@ def enable_dealer_offers(*, seller: User, listing_id: UUID) -> Listing:
             messages.NEW_DEALER_VEHICLE,
             DEALER_TAB_TARGET,
             vehicle=listing.title,
-            city=listing.city.name,
+            city=listing.city_name,
         )
     return listing
 

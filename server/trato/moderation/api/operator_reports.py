@@ -14,6 +14,7 @@ from trato.accounts.authentication import get_user
 from trato.accounts.models import User
 from trato.accounts.permissions import IsOperator
 from trato.core.requests import parse_body, parse_query
+from trato.core.serializers import ResponseSerializer
 from trato.marketplace.api.listing_cards import calculate_guide_prices
 from trato.marketplace.api.photos import PublicPhotoSerializer
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
@@ -32,7 +33,7 @@ class ReportQuerySerializer(serializers.Serializer[Any]):
     is_resolved = serializers.BooleanField(default=False)
 
 
-class ReportSerializer(serializers.ModelSerializer[Report]):
+class ReportSerializer(ResponseSerializer[Report]):
     listing = VehicleSummarySerializer()
 
     class Meta:

@@ -20,6 +20,7 @@ from trato.catalog.models import City
 from trato.catalog.serializers import CitySerializer
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body, parse_query
+from trato.core.serializers import ResponseSerializer
 from trato.moderation import selectors
 from trato.moderation.api.shared_serializers import (
     DecisionReasonSerializer,
@@ -48,7 +49,7 @@ class PartnerApplicationFormSerializer(serializers.Serializer[Any]):
         return digits
 
 
-class PartnerApplicationSerializer(serializers.ModelSerializer[PartnerApplication]):
+class PartnerApplicationSerializer(ResponseSerializer[PartnerApplication]):
     city = CitySerializer()
 
     class Meta:

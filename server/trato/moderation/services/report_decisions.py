@@ -73,7 +73,7 @@ def _resolve_reports(
 ) -> None:
     """Resolve the open reports in `scope`, or raise 409 if `decided_report` is not among them."""
     reports = Report.objects.select_for_update(of=["self"]).filter(scope, status=Status.OPEN)
-    open_reports = list(reports.select_related("reporter", "listing__model__make").order_by("id"))
+    open_reports = list(reports.select_related("reporter", "listing").order_by("id"))
     if decided_report not in open_reports:
         raise ConflictError(code="stale_status", detail="The report is already resolved.")
     for report in open_reports:
