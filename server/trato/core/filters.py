@@ -3,6 +3,8 @@ from typing import Any, ClassVar
 import django_filters
 from django import forms
 from django.http import QueryDict
+from django_filters.constants import EMPTY_VALUES
+from django_filters.utils import translate_validation
 from drf_spectacular.utils import extend_schema_field
 
 
@@ -38,3 +40,10 @@ class OptionalFilterSet(django_filters.FilterSet):  # type: ignore[misc]
         if key not in self._form_classes:
             self._form_classes[key] = super().get_form_class()
         return self._form_classes[key]
+
+    def parse_values(self) -> dict[str, Any]:
+        """Return the value of each filter that has one, or raise a ValidationError."""
+        if not self.is_valid():
+            raise translate_validation(self.errors)
+        values = self.form.cleaned_data
+        return {name: value for name, value in values.items() if value not in EMPTY_VALUES}

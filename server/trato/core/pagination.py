@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from typing import Any
 
 from django.core.exceptions import ValidationError
-from django.db.models import F, Field, Func, Value
+from django.db.models import Expression, F, Field, Func, Model, QuerySet, Value
 from django.db.models.lookups import GreaterThan, LessThan
 from django.utils.http import urlsafe_base64_decode, urlsafe_base64_encode
 from rest_framework.pagination import BasePagination
@@ -34,21 +34,26 @@ class KeysetPagination(BasePagination):
         self, queryset: Any, request: Request, view: APIView | None = None
     ) -> list[Any]:
         (ordering,) = map(str, queryset.query.order_by)
+        last_key = [Value(value) for value in parse_cursor(request, queryset.model, ordering)]
+        rows = self.select_page(queryset, ordering=ordering, last_key=last_key)
+        return self.paginate_rows(list(rows), request, ordering)
+
+    def select_page(
+        self, queryset: QuerySet[Any, Any], *, ordering: str, last_key: Sequence[Expression]
+    ) -> QuerySet[Any, Any]:
+        """Select the page after `last_key`, or the first if it is empty, and one row more."""
         is_descending = ordering.startswith("-")
-        key_names = [ordering.removeprefix("-"), "id"]
-        queryset = queryset.order_by(ordering, "-id" if is_descending else "id")
-
-        if cursor := request.query_params.get("cursor"):
-            key_fields = [queryset.model._meta.get_field(name) for name in key_names]
+        if last_key:
             comparison = LessThan if is_descending else GreaterThan
-            queryset = queryset.filter(
-                comparison(Row(*map(F, key_names)), Row(*_decode_cursor(cursor, key_fields)))
-            )
+            key_columns = map(F, _get_key_names(ordering))
+            queryset = queryset.filter(comparison(Row(*key_columns), Row(*last_key)))
+        return queryset.order_by(ordering, "-id" if is_descending else "id")[: self.page_size + 1]
 
-        rows = list(queryset[: self.page_size + 1])
+    def paginate_rows(self, rows: list[Any], request: Request, ordering: str) -> list[Any]:
+        """Return the page from the result of `select_page`, and set `next_url`."""
         page = rows[: self.page_size]
         if len(rows) > self.page_size:
-            next_cursor = _encode_cursor(page[-1], key_names)
+            next_cursor = _encode_cursor(page[-1], ordering)
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", next_cursor)
         return page
 
@@ -78,19 +83,29 @@ class SinglePagePagination(KeysetPagination):
         return []
 
 
-def _encode_cursor(row: Any, key_names: Sequence[str]) -> str:
-    columns = row if isinstance(row, dict) else vars(row)
-    return urlsafe_base64_encode(json.dumps([str(columns[name]) for name in key_names]).encode())
-
-
-def _decode_cursor(cursor: str, key_fields: Sequence[Any]) -> list[Value]:
+def parse_cursor(request: Request, model: type[Model], ordering: str) -> list[Any]:
+    """Return the previous page's last sort value and id, or an empty list on the first page."""
+    cursor = request.query_params.get("cursor")
+    if not cursor:
+        return []
+    key_fields: list[Any] = [model._meta.get_field(name) for name in _get_key_names(ordering)]
     try:
         values = json.loads(urlsafe_base64_decode(cursor))
         return [
-            Value(field.to_python(str(value).replace("\0", "")), output_field=field)
+            field.to_python(str(value).replace("\0", ""))
             for field, value in zip(key_fields, values, strict=True)
         ]
     except (ValueError, TypeError, ValidationError):
         raise InvalidFieldError(
             field="cursor", code="invalid_cursor", detail="cursor is not from this list's `next`."
         ) from None
+
+
+def _encode_cursor(row: Any, ordering: str) -> str:
+    columns = row if isinstance(row, dict) else vars(row)
+    key = [str(columns[name]) for name in _get_key_names(ordering)]
+    return urlsafe_base64_encode(json.dumps(key).encode())
+
+
+def _get_key_names(ordering: str) -> list[str]:
+    return [ordering.removeprefix("-"), "id"]

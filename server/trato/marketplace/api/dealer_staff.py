@@ -16,7 +16,7 @@ from trato.accounts.authentication import get_user
 from trato.accounts.permissions import IsDealer
 from trato.core.fields import MoneyField
 from trato.core.requests import parse_body, parse_query
-from trato.marketplace.api.explore import ExploreView
+from trato.marketplace.api.explore_filters import ExploreFilterSet
 from trato.marketplace.api.listing_cards import ListingCardSerializer, calculate_guide_prices
 from trato.marketplace.api.vehicle_summary import VehicleSummarySerializer
 from trato.marketplace.models import DealerOffer, Listing
@@ -68,11 +68,12 @@ class DealerListingSerializer(ListingCardSerializer):
         return {**super().compute_values(row), "guide_price": guide_price}
 
 
-class DealerListingListView(ExploreView):
+class DealerListingListView(ListAPIView[Any]):
     """Opted-in listings, with the filters and orderings of `GET /listings`."""
 
     permission_classes = (IsDealer,)
     serializer_class = DealerListingSerializer
+    filterset_class = ExploreFilterSet
     # Names the model for the OpenAPI generator, which has no signed-in user.
     queryset = Listing.objects.none()
 

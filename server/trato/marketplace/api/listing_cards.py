@@ -63,6 +63,5 @@ class ListingCardSerializer(MediaUrlMixin, serializers.Serializer[dict[str, Any]
             "city_name": get_city(row["city_id"]).name,
             "thumbnail_url": self.build_media_url(row["cover_thumbnail"]),
             "price_rating": calculate_price_rating(row),
-            "is_favourite": row.get("is_favourite", False),
             "published_at": row["published_at"].astimezone(timezone.get_default_timezone()),
         }

@@ -1,3 +1,5 @@
+from rest_framework import serializers
+
 from trato.core.fields import MediaUrlField
 from trato.core.serializers import ResponseSerializer
 from trato.marketplace.models import Listing
@@ -6,6 +8,7 @@ from trato.marketplace.models import Listing
 class VehicleSummarySerializer(ResponseSerializer[Listing]):
     """The public facts that identify a listing inside another resource."""
 
+    city_name = serializers.CharField()
     thumbnail_url = MediaUrlField(source="cover_thumbnail", allow_null=True)
 
     class Meta:

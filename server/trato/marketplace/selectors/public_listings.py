@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery, Value
+from django.db.models import Exists, Expression, OuterRef, Q, QuerySet, Subquery, Value
 from django.shortcuts import get_object_or_404
 
 from trato.accounts.models import User
@@ -41,7 +41,6 @@ CARD_ROWS = Listing.objects.values(
     "published_at",
     reference_prices=REFERENCE_PRICES,
 )
-EXPLORE_ROWS = CARD_ROWS.filter(status=Listing.Status.ACTIVE).order_by("-published_at")
 
 
 def list_visible_listings(viewer: User | None) -> QuerySet[Listing]:
@@ -60,16 +59,9 @@ def list_visible_listings(viewer: User | None) -> QuerySet[Listing]:
     return Listing.objects.filter(is_visible)
 
 
-def list_card_rows(viewer: User) -> QuerySet[Listing, Any]:
+def list_card_rows(viewer: User | Expression | None) -> QuerySet[Listing, Any]:
     """Return the columns of a card, as dicts, for listings of every status."""
     return CARD_ROWS.annotate(is_favourite=_build_is_favourite(viewer))
-
-
-def list_explore_rows(viewer: User | None) -> QuerySet[Listing, Any]:
-    """Return the card rows of active listings, newest first. A guest's lack `is_favourite`."""
-    if viewer is None:
-        return EXPLORE_ROWS.all()
-    return EXPLORE_ROWS.annotate(is_favourite=_build_is_favourite(viewer))
 
 
 def list_favourite_rows(user: User) -> QuerySet[Favourite, Any]:
@@ -94,7 +86,7 @@ def get_listing_detail(listing_id: UUID, *, viewer: User | None) -> Listing:
     return get_object_or_404(listings, id=listing_id)
 
 
-def _build_is_favourite(viewer: User | None) -> Exists | Value:
+def _build_is_favourite(viewer: User | Expression | None) -> Exists | Value:
     if viewer is None:
         return Value(False)
     return Exists(Favourite.objects.filter(user=viewer, listing=OuterRef("id")))

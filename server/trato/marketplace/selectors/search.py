@@ -47,6 +47,8 @@ def _build_search_catalog(snapshot: CatalogSnapshot) -> SearchCatalog:
 def build_search_condition(text: str) -> Q:
     """Every word of `text` must start a word of the make, model or city, or be the year."""
     words = set(WORD_PATTERN.findall(normalize_search_text(text))) - STOP_WORDS
+    if not words:
+        return Q()
     catalog = _build_search_catalog(get_catalog_snapshot())
 
     condition = Q()

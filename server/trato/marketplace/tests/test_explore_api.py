@@ -73,6 +73,14 @@ def test_is_favourite_belongs_to_the_viewer(create_client):
     assert get_column(create_client(UserFactory()), "is_favourite") == [False]
 
 
+def test_repeated_filter_uses_the_new_value(guest_client):
+    ListingFactory(year=2018)
+    ListingFactory(year=2022)
+    get_cards(guest_client, year_min=2015)
+
+    assert get_column(guest_client, "year", year_min=2020) == [2022]
+
+
 def test_price_rating_uses_references_of_the_exact_year(guest_client):
     PriceReferenceFactory(year=2021, median_price=45_000_000)
     ListingFactory(year=2021, km=0)

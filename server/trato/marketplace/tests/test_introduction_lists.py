@@ -35,6 +35,19 @@ def test_list_query_count_is_constant(create_client, django_assert_num_queries, 
         client.get("/introductions")
 
 
+def test_second_page_continues_the_first(create_client):
+    user = UserFactory()
+    sale = create_accepted_bid_introduction(listing=ListingFactory(seller=user))
+    purchases = [create_accepted_bid_introduction(buyer=user) for _ in range(20)]
+    client = create_client(user)
+
+    first_page = client.get("/introductions").json()
+    second_page = client.get(first_page["next"]).json()
+
+    listed_ids = [row["id"] for row in first_page["results"] + second_page["results"]]
+    assert listed_ids == [str(row.id) for row in reversed([sale, *purchases])]
+
+
 def test_operator_list_filters_by_status(create_client):
     create_accepted_bid_introduction()
     closed_introduction = create_accepted_bid_introduction()

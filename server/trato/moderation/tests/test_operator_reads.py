@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from trato.accounts.tests.factories import DealerFactory, PartnerFactory, UserFactory
 from trato.catalog.models import RegulatoryRate
+from trato.catalog.snapshot import get_catalog_snapshot
 from trato.credit.tests.factories import LenderResponseFactory
 from trato.marketplace.tests.dealer_factories import ConsignmentFactory, InquiryFactory
 from trato.marketplace.tests.factories import create_accepted_bid_introduction
@@ -19,6 +20,7 @@ OPERATOR_ROUTES = [str(url.pattern) for url in urlpatterns if "operator/" in str
 
 
 def count_queries(client, path):
+    get_catalog_snapshot()
     with CaptureQueriesContext(connection) as queries:
         client.get(path)
     return len(queries)
