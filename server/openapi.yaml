@@ -6497,6 +6497,7 @@ components:
           $ref: '#/components/schemas/VehicleSummary'
         is_listing_reopenable:
           type: boolean
+          readOnly: true
         dealer_name:
           type: string
           nullable: true

@@ -90,6 +90,10 @@ class User(BaseModel):
         return self.role
 
 
+# The columns behind a user's name and contacts.
+CONTACT_COLUMNS = ("full_name", "email", "phone", "unverified_phone")
+
+
 class SignInCode(models.Model):
     """The newest code sent to a contact."""
 

@@ -2,8 +2,17 @@ import hashlib
 import secrets
 from uuid import UUID
 
-from trato.accounts.models import SessionToken, User
+from trato.accounts.models import Partner, SessionToken, User
 from trato.core.events import publish_event
+from trato.core.query_templates import Parameter, QueryTemplate, build_instance, list_columns
+
+SESSION_QUERY = QueryTemplate(
+    SessionToken.objects.filter(key=Parameter("key")).values(
+        *list_columns(SessionToken),
+        *list_columns(User, prefix="user__"),
+        *list_columns(Partner, prefix="user__partner__"),
+    )
+)
 
 
 def create_token(user: User) -> str:
@@ -13,10 +22,15 @@ def create_token(user: User) -> str:
 
 
 def find_session_token(token: str) -> SessionToken | None:
-    try:
-        return SessionToken.objects.select_related("user__partner").get(key=_hash_token(token))
-    except SessionToken.DoesNotExist:
+    """Return the token with its user and that user's partner loaded."""
+    rows = SESSION_QUERY.fetch_rows(key=_hash_token(token))
+    if not rows:
         return None
+    session_token = build_instance(SessionToken, rows[0])
+    session_token.user = user = build_instance(User, rows[0], prefix="user__")
+    if user.partner_id is not None:
+        user.partner = build_instance(Partner, rows[0], prefix="user__partner__")
+    return session_token
 
 
 def revoke_session_token(session_token: SessionToken) -> None:

@@ -1,10 +1,12 @@
 """For a query that PostgreSQL runs faster than the ORM builds it: build it once, run it often."""
 
-from typing import Any
+from typing import Any, TypeVar
 
 from django.core.exceptions import EmptyResultSet
 from django.db import connection
-from django.db.models import Expression, Field, QuerySet
+from django.db.models import Expression, Field, Model, QuerySet
+
+ModelType = TypeVar("ModelType", bound=Model)
 
 
 class Parameter(Expression):
@@ -40,3 +42,13 @@ class QueryTemplate:
             cursor.execute(self.sql, parameters)
             names = [column.name for column in cursor.description]
             return [dict(zip(names, row, strict=True)) for row in cursor.fetchall()]
+
+
+def list_columns(model: type[Model], *, prefix: str = "") -> list[str]:
+    """Return the names for `values()` that `build_instance` needs. `prefix` is a relation path."""
+    return [prefix + field.attname for field in model._meta.concrete_fields]
+
+
+def build_instance(model: type[ModelType], row: dict[str, Any], *, prefix: str = "") -> ModelType:
+    values = [row[column] for column in list_columns(model, prefix=prefix)]
+    return model.from_db(connection.alias, list_columns(model), values)

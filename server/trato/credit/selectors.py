@@ -1,15 +1,23 @@
 import re
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Count, Exists, Max, Min, OuterRef, Prefetch, Q, QuerySet
-from django.db.models.functions import Coalesce
+from django.db.models.functions import Coalesce, JSONObject
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from trato.accounts.models import Partner, User
+from trato.accounts.models import CONTACT_COLUMNS, Partner, User
 from trato.accounts.selectors import list_partner_staff
+from trato.core.querysets import select_related_columns
 from trato.core.text import normalize_search_text
-from trato.credit.models import FINAL_STATUSES, MAX_INACTIVITY, CreditApplication, LenderResponse
+from trato.credit.models import (
+    FINAL_STATUSES,
+    MAX_INACTIVITY,
+    ApplicantReply,
+    CreditApplication,
+    LenderResponse,
+)
 from trato.notifications.models import Notification
 
 CHOSEN_FILTER = "chosen"
@@ -17,6 +25,30 @@ QUEUE_FILTERS = {
     **{status: Q(status=status, is_chosen=False) for status in LenderResponse.Status.values},
     CHOSEN_FILTER: Q(status=LenderResponse.Status.APPROVED, is_chosen=True),
 }
+
+REPLY_ROWS = ArraySubquery(
+    ApplicantReply.objects.filter(response=OuterRef("id"))
+    .order_by("created_at")
+    .values(row=JSONObject(id="id", question="question", text="text", created_at="created_at"))
+)
+APPLICANT_RESPONSES = (
+    select_related_columns(LenderResponse, partner=("name", "is_active"), advisor=CONTACT_COLUMNS)
+    .annotate(reply_rows=REPLY_ROWS)
+    .order_by("partner__name")
+)
+
+# Rows still `sent` whose notification no current advisor has been sent or has read.
+UNDELIVERED_RESPONSES = LenderResponse.objects.filter(
+    ~Exists(
+        Notification.objects.filter(
+            Q(delivered_at__isnull=False) | Q(read_at__isnull=False),
+            lender_responses=OuterRef("id"),
+            user__partner=OuterRef("partner_id"),
+        )
+    ),
+    status=LenderResponse.Status.SENT,
+    is_withdrawn=False,
+)
 
 
 def list_active_lenders() -> QuerySet[Partner]:
@@ -28,14 +60,9 @@ def list_advisors(partner_id: UUID) -> QuerySet[User]:
 
 
 def list_applications(user: User) -> QuerySet[CreditApplication]:
-    """Each has `response_list`, and each response `reply_list`: lists are cheaper than managers."""
-    responses = LenderResponse.objects.select_related("partner", "advisor").order_by(
-        "partner__name"
-    )
-    return user.credit_applications.prefetch_related(
-        Prefetch("responses", responses, to_attr="response_list"),
-        Prefetch("response_list__replies", to_attr="reply_list"),
-    ).order_by("-created_at")
+    """Each has `response_list`, which is cheaper to fill than the `responses` manager."""
+    responses = Prefetch("responses", APPLICANT_RESPONSES, to_attr="response_list")
+    return user.credit_applications.prefetch_related(responses).order_by("-created_at")
 
 
 def get_application(*, user: User, application_id: UUID) -> CreditApplication:
@@ -87,15 +114,7 @@ def _build_search_filter(search: str) -> Q:
 
 
 def list_undelivered_responses() -> QuerySet[LenderResponse]:
-    """Rows still `sent` whose notification no current advisor has been sent or has read."""
-    deliveries = Notification.objects.filter(
-        Q(delivered_at__isnull=False) | Q(read_at__isnull=False),
-        lender_responses=OuterRef("id"),
-        user__partner=OuterRef("partner_id"),
-    )
-    return LenderResponse.objects.filter(
-        ~Exists(deliveries), status=LenderResponse.Status.SENT, is_withdrawn=False
-    )
+    return UNDELIVERED_RESPONSES.all()
 
 
 def count_undelivered_responses() -> int:

@@ -72,7 +72,7 @@ class LenderResponseSerializer(ResponseSerializer[LenderResponse]):
     advisor_phone = serializers.CharField(source="advisor.contact_phone", allow_null=True)
     advisor_email = serializers.CharField(source="advisor.email", allow_null=True)
     approved_monthly_rate = fields.MonthlyRateField(allow_null=True)
-    replies = fields.ApplicantReplySerializer(source="reply_list", many=True)
+    replies = fields.ApplicantReplySerializer(source="reply_rows", many=True)
 
     class Meta:
         model = LenderResponse

@@ -8,7 +8,6 @@ from rest_framework import serializers
 from trato.accounts.models import Partner
 from trato.core.fields import MoneyField, StrictIntegerField
 from trato.core.serializers import ResponseSerializer
-from trato.credit.models import ApplicantReply
 
 MAX_MESSAGE_LENGTH = 1000
 APPROVED_TERM_FIELDS = ("approved_amount", "approved_monthly_rate", "approved_term_months")
@@ -44,7 +43,8 @@ class LenderSerializer(ResponseSerializer[Partner]):
         fields = ("id", "name")
 
 
-class ApplicantReplySerializer(ResponseSerializer[ApplicantReply]):
-    class Meta:
-        model = ApplicantReply
-        fields = ("id", "question", "text", "created_at")
+class ApplicantReplySerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField(read_only=True)
+    question = serializers.CharField()
+    text = serializers.CharField()
+    created_at = serializers.DateTimeField(read_only=True)

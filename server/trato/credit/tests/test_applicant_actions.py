@@ -65,7 +65,7 @@ def test_list_query_count_is_constant(
         approved=True,
     )
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         applicant_client.get("/credit/applications")
 
 
@@ -89,6 +89,13 @@ def test_reply_sets_reviewing(applicant_client, question):
     response = send_reply(applicant_client, question)
 
     assert response.json()["responses"][0]["status"] == "reviewing"
+
+
+def test_applicant_reads_their_reply(applicant_client, question):
+    (response,) = send_reply(applicant_client, question).json()["responses"]
+
+    (reply,) = response["replies"]
+    assert (reply["question"], reply["text"]) == ("¿Cuánto llevas en tu empleo?", "Cuatro años.")
 
 
 def test_advisor_reads_the_reply_with_its_question(applicant_client, advisor_client, question):

@@ -5,19 +5,11 @@ from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from django.db.models.functions import JSONArray
 from django.shortcuts import get_object_or_404
 
-from trato.accounts.models import User
+from trato.accounts.models import CONTACT_COLUMNS, User
+from trato.core.querysets import select_related_columns
 from trato.marketplace.models import CompletedStep, Introduction
 
-PARTY_COLUMNS = (
-    "full_name",
-    "email",
-    "phone",
-    "unverified_phone",
-    "city",
-    "id_type",
-    "id_number",
-    "deleted_at",
-)
+PARTY_COLUMNS = (*CONTACT_COLUMNS, "city", "id_type", "id_number", "deleted_at")
 LISTING_COLUMNS = (
     "status",
     "vehicle_type",
@@ -35,30 +27,20 @@ LISTING_COLUMNS = (
 )
 
 # Everything that IntroductionSerializer reads. Built once, because that costs more than the query.
-INTRODUCTION_DETAILS = (
-    Introduction.objects.select_related("listing", "seller", "buyer")
-    .only(
-        "status",
-        "amount",
-        "created_at",
-        "seller_shares_id_number",
-        "buyer_shares_id_number",
-        *(f"listing__{column}" for column in LISTING_COLUMNS),
-        *(f"{party}__{column}" for party in ("seller", "buyer") for column in PARTY_COLUMNS),
-    )
-    .annotate(
-        dealer_name=F("dealer_offer__partner__name"),
-        has_current_introduction=Exists(
-            Introduction.objects.filter(listing=OuterRef("listing")).exclude(
-                status=Introduction.Status.FAILED
-            )
-        ),
-        step_completions=ArraySubquery(
-            CompletedStep.objects.filter(introduction=OuterRef("id")).values(
-                pair=JSONArray("step", "completed_by")
-            )
-        ),
-    )
+INTRODUCTION_DETAILS = select_related_columns(
+    Introduction, listing=LISTING_COLUMNS, seller=PARTY_COLUMNS, buyer=PARTY_COLUMNS
+).annotate(
+    dealer_name=F("dealer_offer__partner__name"),
+    has_current_introduction=Exists(
+        Introduction.objects.filter(listing=OuterRef("listing")).exclude(
+            status=Introduction.Status.FAILED
+        )
+    ),
+    step_completions=ArraySubquery(
+        CompletedStep.objects.filter(introduction=OuterRef("id")).values(
+            pair=JSONArray("step", "completed_by")
+        )
+    ),
 )
 
 
