@@ -118,6 +118,9 @@ test('partner and its staff', async ({ page, capture }) => {
   await getText(page, 'Nadie entra a Trato').waitFor();
   await capture('moderation-partner-add-staff');
   await closeSheet(page);
+  await getButton(page, 'Agregar persona').click();
+  await capture('moderation-partner-add-staff-restored');
+  await closeSheet(page);
   await getButton(page, 'Quitar a Julián Herrera').click();
   await capture('moderation-partner-remove-staff');
   await closeSheet(page);

@@ -6,6 +6,7 @@ import { useToast } from '../../context/ToastContext';
 import { codeSchema, contactSchema } from '../../domain/profile';
 import { useRequestCode } from '../../hooks/account';
 import { useValidatedForm } from '../../hooks/forms';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { Button, Chip, Row, Text } from '../base';
 import { TextField } from '../forms';
 
@@ -16,29 +17,32 @@ const CONTACT_INPUT_PROPS = {
 
 /** Asks for a contact on one of `channels`, then its code, and awaits `onVerify({ contact, code })`. */
 export function CodeFlow({ channels, message, onVerify }) {
-  const [contact, setContact] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [sentContact, setSentContact] = useState(null);
+  const contactForm = useSheetForm({
+    draftKey: `contact:${channels.join()}`,
+    schema: contactSchema,
+    defaultValues: { contact: '' },
+  });
 
-  function showCodeStep(typedContact) {
-    setContact(typedContact);
-    setIsCodeSent(true);
+  async function verifyCode(credentials) {
+    await onVerify(credentials);
+    contactForm.deleteDraft();
   }
 
-  return isCodeSent ? (
-    <CodeStep contact={contact} onVerify={onVerify} onBack={() => setIsCodeSent(false)} />
+  return sentContact ? (
+    <CodeStep contact={sentContact} onVerify={verifyCode} onBack={() => setSentContact(null)} />
   ) : (
-    <ContactStep channels={channels} message={message} contact={contact} onSent={showCodeStep} />
+    <ContactStep channels={channels} message={message} form={contactForm} onSent={setSentContact} />
   );
 }
 
-function ContactStep({ channels, message, contact, onSent }) {
+function ContactStep({ channels, message, form, onSent }) {
   const { t } = useTranslation();
   const requestCode = useRequestCode();
   const [preferredChannel, setPreferredChannel] = useState(
-    contact.includes('@') ? 'email' : 'phone',
+    form.getValues('contact').includes('@') ? 'email' : 'phone',
   );
   const channel = channels.includes(preferredChannel) ? preferredChannel : channels[0];
-  const form = useValidatedForm({ schema: contactSchema, defaultValues: { contact } });
 
   const submitContact = form.submitWith(async (values) => {
     await requestCode.mutateAsync(values.contact);

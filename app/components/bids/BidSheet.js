@@ -11,12 +11,12 @@ import { useToast } from '../../context/ToastContext';
 import { formatPesosInWords } from '../../domain/amountInWords';
 import { createBidSchema, getBidBlocker, listBidSuggestions } from '../../domain/bidding';
 import { formatPesos } from '../../domain/money';
-import { useValidatedForm } from '../../hooks/forms';
 import { usePlaceBid } from '../../hooks/ownBids';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { getErrorText } from '../../i18n/errorText';
 import { Button, Caption, Card, Chip, Column, Notice, Row, Text } from '../base';
 import { Sheet } from '../feedback';
-import { AmountField } from '../forms';
+import { AmountField, RestoredDraftRow } from '../forms';
 import { VehicleRow } from '../listings/VehicleRow';
 
 /** Asks for an amount, then for its confirmation. `listing` may change while it is open. */
@@ -27,7 +27,8 @@ export function BidSheet({ listing, onPlaced, onClose }) {
   const placeBid = usePlaceBid();
   const isClosedRef = useRef(false);
   const [reviewedAmount, setReviewedAmount] = useState(null);
-  const form = useValidatedForm({
+  const form = useSheetForm({
+    draftKey: `bid:${listing.id}`,
     schema: createBidSchema(listing),
     defaultValues: { amount: listBidSuggestions(listing)[1]?.amount ?? listing.min_bid_amount },
   });
@@ -39,6 +40,7 @@ export function BidSheet({ listing, onPlaced, onClose }) {
   }
 
   function finishBid() {
+    form.deleteDraft();
     toast.showSuccess(t('explore.bid.placed'));
     notifications.register();
     if (isClosedRef.current) return;
@@ -102,6 +104,7 @@ function AmountStep({ listing, form, onReview }) {
 
   return (
     <>
+      <RestoredDraftRow form={form} />
       <AmountField
         control={form.control}
         name="amount"

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import { Button, Column } from '../base';
 import { ConfirmSheet, Sheet } from '../feedback';
+import { RestoredDraftRow } from '../forms';
 
-/** A form in a sheet that closes once `onSave` resolves. `onDelete` adds a confirmed delete. */
+/** A `useSheetForm` in a sheet that closes once `onSave` resolves. `onDelete` adds a delete. */
 export function EditorSheet({ title, form, onSave, deleteMessage, onDelete, onClose, children }) {
   const { t } = useTranslation();
   const toast = useToast();
@@ -13,12 +14,14 @@ export function EditorSheet({ title, form, onSave, deleteMessage, onDelete, onCl
 
   const saveValues = form.submitWith(async (values) => {
     await onSave(values);
+    form.deleteDraft();
     toast.showSuccess(t('catalog.saved'));
     onClose();
   });
 
   async function deleteRow() {
     await onDelete();
+    form.deleteDraft();
     toast.showSuccess(t('catalog.deleted'));
     onClose();
   }
@@ -37,6 +40,7 @@ export function EditorSheet({ title, form, onSave, deleteMessage, onDelete, onCl
   }
   return (
     <Sheet title={title} onClose={onClose}>
+      <RestoredDraftRow form={form} />
       {children}
       <Column gap="xs">
         <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={saveValues} />

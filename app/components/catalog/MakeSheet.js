@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatAliases, makeSchema } from '../../domain/catalogEditing';
 import { useSaveMake } from '../../hooks/catalogEditing';
-import { useValidatedForm } from '../../hooks/forms';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { EditorSheet } from './EditorSheet';
 import { AliasesField, NameField } from './NameFields';
 
@@ -10,7 +10,8 @@ import { AliasesField, NameField } from './NameFields';
 export function MakeSheet({ make, onSaved, onClose }) {
   const { t } = useTranslation();
   const saveMake = useSaveMake();
-  const form = useValidatedForm({
+  const form = useSheetForm({
+    draftKey: `make:${make.id ?? 'new'}`,
     schema: makeSchema,
     defaultValues: { name: make.name, aliases: formatAliases(make.aliases) },
   });

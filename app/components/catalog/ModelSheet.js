@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createVehicleModelSchema, formatAliases } from '../../domain/catalogEditing';
 import { useSaveModel } from '../../hooks/catalogEditing';
-import { useValidatedForm } from '../../hooks/forms';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { Row } from '../base';
 import { NumberField } from '../forms';
 import { VehicleTypeField } from './CatalogFields';
@@ -14,7 +14,8 @@ import { AliasesField, NameField } from './NameFields';
 export function ModelSheet({ makeId, model, onClose }) {
   const { t } = useTranslation();
   const saveModel = useSaveModel();
-  const form = useValidatedForm({
+  const form = useSheetForm({
+    draftKey: `model:${makeId}:${model.id ?? 'new'}`,
     schema: createVehicleModelSchema(),
     defaultValues: { ...model, aliases: formatAliases(model.aliases) },
   });

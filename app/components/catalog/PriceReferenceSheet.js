@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createPriceReferenceSchema } from '../../domain/catalogEditing';
 import { useDeletePriceReference, useSavePriceReference } from '../../hooks/catalogEditing';
-import { useValidatedForm } from '../../hooks/forms';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { Row } from '../base';
 import { MoneyField, NumberField, TextField } from '../forms';
 import { EditorSheet } from './EditorSheet';
@@ -12,7 +12,8 @@ export function PriceReferenceSheet({ model, reference, onClose }) {
   const { t } = useTranslation();
   const saveReference = useSavePriceReference();
   const deleteReference = useDeletePriceReference();
-  const form = useValidatedForm({
+  const form = useSheetForm({
+    draftKey: `price-reference:${model.id}:${reference.id ?? 'new'}`,
     schema: createPriceReferenceSchema(model),
     defaultValues: reference,
   });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createRateSchema, formatRateValue, isPercentageKind } from '../../domain/regulatoryRates';
 import { useDeleteRate, useSaveRate } from '../../hooks/catalogEditing';
-import { useValidatedForm } from '../../hooks/forms';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { DateField, MoneyField, NumberField, TextField } from '../forms';
 import { EditorSheet } from './EditorSheet';
 
@@ -12,7 +12,11 @@ export function RateSheet({ rate, onClose }) {
   const saveRate = useSaveRate();
   const deleteRate = useDeleteRate();
   const { id, kind } = rate;
-  const form = useValidatedForm({ schema: createRateSchema(kind), defaultValues: rate });
+  const form = useSheetForm({
+    draftKey: `rate:${kind}:${id ?? 'new'}`,
+    schema: createRateSchema(kind),
+    defaultValues: rate,
+  });
   const { control } = form;
   const valueProps = { control, name: 'value', label: t('catalog.value') };
 

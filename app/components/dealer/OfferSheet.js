@@ -12,28 +12,33 @@ import {
 } from '../../domain/dealerOffers';
 import { formatPesos } from '../../domain/money';
 import { useSubmitDealerOffer } from '../../hooks/dealerOffers';
-import { useValidatedForm } from '../../hooks/forms';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { formatDate } from '../../i18n/dates';
 import { Button, Caption, Notice } from '../base';
 import { Sheet } from '../feedback';
-import { AmountField, ChoiceField } from '../forms';
+import { AmountField, ChoiceField, RestoredDraftRow } from '../forms';
 import { VehicleRow } from '../listings/VehicleRow';
 
-/** Submits the firm's offer on `listing`, or revises its `openOffer`. */
-export function OfferSheet({ listing, openOffer, onClose }) {
+/** Submits the firm's offer on `listing`, from `initialAmount`, or revises its `openOffer`. */
+export function OfferSheet({ listing, openOffer, initialAmount = null, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
   const { notifications } = useDevice();
   const submitOffer = useSubmitDealerOffer();
-  const { control, ...form } = useValidatedForm({
+  const { control, ...form } = useSheetForm({
+    draftKey: `dealer-offer:${listing.id}`,
     schema: dealerOfferSchema,
-    defaultValues: { amount: openOffer?.amount ?? null, dayCount: DEFAULT_VALIDITY_DAY_COUNT },
+    defaultValues: {
+      amount: openOffer?.amount ?? initialAmount,
+      dayCount: DEFAULT_VALIDITY_DAY_COUNT,
+    },
   });
   const [amount, dayCount] = useWatch({ control, name: ['amount', 'dayCount'] });
   const validUntil = calculateValidUntil(dayCount);
 
   const sendOffer = form.submitWith(async () => {
     await submitOffer.mutateAsync({ listingId: listing.id, amount, validUntil });
+    form.deleteDraft();
     toast.showSuccess(t('dealer.tab.sent'));
     notifications.register();
     onClose();
@@ -49,6 +54,7 @@ export function OfferSheet({ listing, openOffer, onClose }) {
           <Caption>{`${t('dealer.tab.guidePrice')}: ${formatPesos(listing.guide_price)}`}</Caption>
         )}
       </VehicleRow>
+      <RestoredDraftRow form={form} />
       <AmountField
         control={control}
         name="amount"

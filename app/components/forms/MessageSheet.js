@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
 import { createTextSchema } from '../../domain/schemas';
-import { useValidatedForm } from '../../hooks/forms';
-import { useMessageDraft } from '../../hooks/messageDraft';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { Button, Chip, ChipRow } from '../base';
 import { Sheet } from '../feedback';
+import { RestoredDraftRow } from './RestoredDraftRow';
 import { TextField } from './TextField';
 
 const DEFAULT_MAX_LENGTH = 500;
@@ -28,22 +28,17 @@ export function MessageSheet({
   onClose,
   children,
 }) {
-  const { draft, saveDraft, deleteDraft } = useMessageDraft(draftKey);
-  const { control, ...form } = useValidatedForm({
+  const { control, ...form } = useSheetForm({
+    draftKey,
     schema: z.object({ [name]: createTextSchema(maxLength) }),
-    defaultValues: { [name]: draft || defaultText },
+    defaultValues: { [name]: defaultText },
   });
 
   const submitText = form.submitWith(async (values) => {
     await onSubmit(values[name]);
-    deleteDraft();
+    form.deleteDraft();
     onClose();
   });
-
-  function dismissSheet() {
-    saveDraft(form.getValues(name));
-    onClose();
-  }
 
   function appendSuggestion(suggestion) {
     const text = `${form.getValues(name)} ${suggestion}`.trim();
@@ -51,8 +46,9 @@ export function MessageSheet({
   }
 
   return (
-    <Sheet title={title} onClose={dismissSheet}>
+    <Sheet title={title} onClose={onClose}>
       {children}
+      <RestoredDraftRow form={form} />
       {suggestions.length > 0 && (
         <ChipRow>
           {suggestions.map((suggestion) => (

@@ -12,6 +12,7 @@ export { OptionCardsField } from './OptionCardsField';
 export { Picker, PickerField } from './Picker';
 export { PickerSheet } from './PickerSheet';
 export { PlateField } from './PlateField';
+export { RestoredDraftRow } from './RestoredDraftRow';
 export { SearchInput } from './SearchInput';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';

@@ -2,23 +2,25 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../context/ToastContext';
 import { contactSchema } from '../../domain/profile';
-import { useValidatedForm } from '../../hooks/forms';
 import { useAddStaffMember } from '../../hooks/partners';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { Button, Text } from '../base';
 import { Sheet } from '../feedback';
-import { TextField } from '../forms';
+import { RestoredDraftRow, TextField } from '../forms';
 
 export function AddStaffSheet({ partner, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
   const addition = useAddStaffMember();
-  const { control, ...form } = useValidatedForm({
+  const { control, ...form } = useSheetForm({
+    draftKey: `staff:${partner.id}`,
     schema: contactSchema,
     defaultValues: { contact: '' },
   });
 
   const addStaffMember = form.submitWith(async ({ contact }) => {
     await addition.mutateAsync({ partnerId: partner.id, contact });
+    form.deleteDraft();
     toast.showSuccess(t('moderation.partner.staffAdded'));
     onClose();
   });
@@ -28,6 +30,7 @@ export function AddStaffSheet({ partner, onClose }) {
       <Text color="secondaryText">
         {t(`moderation.partner.addStaffMessages.${partner.kind}`, { name: partner.name })}
       </Text>
+      <RestoredDraftRow form={form} />
       <TextField
         control={control}
         name="contact"

@@ -4,10 +4,10 @@ import { useToast } from '../../context/ToastContext';
 import { consignmentSaleSchema } from '../../domain/consignments';
 import { formatPesos } from '../../domain/money';
 import { useDecideConsignment } from '../../hooks/consignments';
-import { useValidatedForm } from '../../hooks/forms';
+import { useSheetForm } from '../../hooks/sheetForm';
 import { Button, Notice } from '../base';
 import { ConfirmSheet, Sheet } from '../feedback';
-import { AmountField } from '../forms';
+import { AmountField, RestoredDraftRow } from '../forms';
 import { MessageSheet } from '../forms/MessageSheet';
 import { VehicleRow } from '../listings/VehicleRow';
 
@@ -18,6 +18,7 @@ export function ConsignmentDecisionSheet({ consignment, decision, onClose }) {
   const decideConsignment = useDecideConsignment();
   const { listing } = consignment;
   const text = t(`dealer.operator.decisions.${decision}`, { returnObjects: true });
+  const draftKey = `consignment-${decision}:${consignment.id}`;
   const vehicleRow = <VehicleRow vehicle={listing} subtitle={formatPesos(listing.asking_price)} />;
 
   async function sendDecision(body) {
@@ -40,7 +41,7 @@ export function ConsignmentDecisionSheet({ consignment, decision, onClose }) {
   }
   if (decision === 'close') {
     return (
-      <SaleSheet text={text} onSubmit={sendDecision} onClose={onClose}>
+      <SaleSheet text={text} draftKey={draftKey} onSubmit={sendDecision} onClose={onClose}>
         {vehicleRow}
       </SaleSheet>
     );
@@ -50,7 +51,7 @@ export function ConsignmentDecisionSheet({ consignment, decision, onClose }) {
       isDestructive
       title={text.title}
       name="note"
-      draftKey={`consignment-${decision}:${consignment.id}`}
+      draftKey={draftKey}
       label={t('dealer.operator.reason')}
       hint={text.message}
       suggestions={text.suggestions}
@@ -63,21 +64,24 @@ export function ConsignmentDecisionSheet({ consignment, decision, onClose }) {
   );
 }
 
-function SaleSheet({ text, onSubmit, onClose, children }) {
+function SaleSheet({ text, draftKey, onSubmit, onClose, children }) {
   const { t } = useTranslation();
-  const { control, ...form } = useValidatedForm({
+  const { control, ...form } = useSheetForm({
+    draftKey,
     schema: consignmentSaleSchema,
     defaultValues: { sale_price: null },
   });
 
   const closeSale = form.submitWith(async (body) => {
     await onSubmit(body);
+    form.deleteDraft();
     onClose();
   });
 
   return (
     <Sheet title={text.title} onClose={onClose}>
       {children}
+      <RestoredDraftRow form={form} />
       <AmountField control={control} name="sale_price" label={t('dealer.operator.salePrice')} />
       <Notice message={text.message} />
       <Button label={text.confirm} isLoading={form.isSubmitting} onPress={closeSale} />

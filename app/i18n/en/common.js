@@ -35,6 +35,7 @@ export const common = {
   discardTitle: 'Discard what you entered?',
   discardMessage: 'Anything that you have not saved or sent will be lost.',
   discard: 'Discard',
+  draftRestored: 'Draft restored',
   keepEditing: 'Keep editing',
   stepOf: 'Step {{step}} of {{stepCount}}',
   verbatim: '{{text}}',

@@ -35,6 +35,7 @@ export const common = {
   discardTitle: '¿Descartar lo que escribiste?',
   discardMessage: 'Se perderá lo que no has guardado ni enviado.',
   discard: 'Descartar',
+  draftRestored: 'Borrador recuperado',
   keepEditing: 'Seguir editando',
   stepOf: 'Paso {{step}} de {{stepCount}}',
   verbatim: '{{text}}',

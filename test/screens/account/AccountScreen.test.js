@@ -142,3 +142,15 @@ test('a screen that throws is replaced and reported', async () => {
   expect(await screen.findByText('Algo falló')).toBeOnTheScreen();
   expect(device.crashReporter.recordError).toHaveBeenCalledTimes(1);
 });
+
+test('a dismissed sign-in contact returns when the sheet is reopened', async () => {
+  server.onGet('/config').reply(200, { sign_in_channels: ['email'] });
+  await renderScreen(AccountScreen);
+  pressButton('Iniciar sesión');
+  fireEvent.changeText(await screen.findByLabelText(/correo/i), 'ana@example.com');
+
+  pressButton('Cerrar');
+  pressButton('Iniciar sesión');
+
+  expect(await screen.findByDisplayValue('ana@example.com')).toBeOnTheScreen();
+});

@@ -123,6 +123,17 @@ describe('the operator, on a partner', () => {
     expect(await screen.findByText(/Nadie entra a Trato con ese dato/)).toBeOnTheScreen();
   });
 
+  test('gets a dismissed contact back on reopening its sheet', async () => {
+    await renderPartner();
+    await pressButton('Agregar persona');
+    fireEvent.changeText(await screen.findByLabelText('Correo o celular'), 'ana@example.com');
+
+    await pressButton('Cerrar');
+    await pressButton('Agregar persona');
+
+    expect(screen.getByLabelText('Correo o celular')).toHaveDisplayValue('ana@example.com');
+  });
+
   test('removes a staff member after confirming', async () => {
     server.onDelete(`${path}/staff/account-1`).reply(200);
     await renderPartner();
