@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
 import { SignInSheet } from '../components/account/SignInSheet';
+import { SheetHost } from '../components/feedback/SheetHost';
 import { SignInProvider } from '../context/SignInContext';
 import { colors } from '../design-system/tokens';
 
@@ -15,10 +15,10 @@ export function NavigationShell({ SignInExtras, children, ...containerProps }) {
   return (
     <NavigationContainer theme={theme} {...containerProps}>
       <SignInProvider>
-        <BottomSheetModalProvider>
+        <SheetHost>
           {children}
           <SignInSheet Extras={SignInExtras} />
-        </BottomSheetModalProvider>
+        </SheetHost>
       </SignInProvider>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetLayer } from '../../context/SheetStackContext';
 import { colors, radii, spacing } from '../../design-system/tokens';
 import { Heading, IconButton, Row } from '../base';
 import { SheetScrollView } from './SheetScrollView';
@@ -98,10 +99,18 @@ export function Sheet({ title, onClose, isTall = false, children }) {
   );
 }
 
-/** VoiceOver ignores only the siblings of a modal view, and the screens are siblings of this one. */
+/**
+ * VoiceOver ignores only the siblings of a modal view, and the screens are siblings of this one.
+ * TalkBack has no modal views, so each layer that a sheet covers hides itself.
+ */
 function Container({ children }) {
+  const { isCovered } = useSheetLayer();
   return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+    <View
+      accessibilityViewIsModal
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
       {children}
     </View>
   );
