@@ -1,6 +1,7 @@
 import pick from 'lodash/pick';
 import { z } from 'zod/v3';
 
+import { requeueExpiredPhotos } from './listingPhotos';
 import { getPlateVehicleType } from './plate';
 import {
   createChoiceSchema,
@@ -115,6 +116,19 @@ export function resolvePrice(values, prices) {
 /** `attr` is a server error's, such as "km" or "photo_ids.0". */
 export function findStepOfField(attr) {
   return STEPS.find((step) => STEP_FIELD_NAMES[step].includes(attr?.split('.')[0]));
+}
+
+/**
+ * Returns the `{ step, values }` of the form that the device stored, or null when it has no plate.
+ * One stored without a known step opens at the first.
+ */
+export function restoreUnfinishedListing(unfinishedListing) {
+  if (!unfinishedListing?.plate) return null;
+  const { step, ...values } = unfinishedListing;
+  return {
+    step: STEPS.includes(step) ? step : STEPS[0],
+    values: { ...values, photos: requeueExpiredPhotos(values.photos) },
+  };
 }
 
 export function toFormValues(listing) {

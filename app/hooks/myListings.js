@@ -43,7 +43,7 @@ export function usePlateAvailability(plate) {
   });
 }
 
-/** The values of a new listing's form, kept on the device until it is saved on the server. */
+/** A new listing's form values and `step`, kept on the device until it is saved on the server. */
 export function useUnfinishedListing() {
   return useStoredValue('unfinished-listing');
 }

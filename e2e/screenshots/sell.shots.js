@@ -198,6 +198,7 @@ test('no reference price', async ({ page, capture }) => {
 
   await page.reload();
   await expect(getButton(page, 'Empezar de nuevo')).toBeVisible();
+  await expect(page.getByLabel('Paso 5 de 5')).toBeVisible();
   await capture('sell-form-restored');
 });
 

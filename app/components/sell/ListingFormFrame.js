@@ -26,6 +26,7 @@ export function ListingFormFrame({
   listingForm,
   navigation,
   title,
+  headerAction,
   subheader,
   notice,
   submitLabel,
@@ -44,7 +45,7 @@ export function ListingFormFrame({
       scrollKey={step}
       header={
         <>
-          <Header title={title} onBack={onBack} />
+          <Header title={title} onBack={onBack} trailing={headerAction} />
           {subheader}
         </>
       }

@@ -1,6 +1,7 @@
 import FilePen from 'lucide-react-native/icons/file-pen-line';
+import X from 'lucide-react-native/icons/x';
 import noop from 'lodash/noop';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../context/DeviceContext';
@@ -10,13 +11,13 @@ import { formatPesos } from '../../domain/money';
 import { useDraftAutosave } from '../../hooks/forms';
 import { useListingForm } from '../../hooks/listingForm';
 import { openRoute } from '../../navigation/openRoute';
-import { Button, Notice, StepProgress } from '../base';
+import { Button, IconButton, Notice, StepProgress } from '../base';
 import { DiscardChangesSheet } from '../forms';
 import { ListingFormFrame } from './ListingFormFrame';
 
 /**
- * The steps from plate to price. A new listing passes `saveUnfinished`, which keeps its values on
- * the device, and `restoredValues` if it had any. A draft saved on the server passes `draft`.
+ * The steps from plate to price. A new listing passes `saveUnfinished`, which keeps its values and
+ * step on the device, and `restoredValues` if it had any. A draft on the server passes `draft`.
  */
 export function PublishListingForm({
   navigation,
@@ -29,7 +30,7 @@ export function PublishListingForm({
   const { t } = useTranslation();
   const toast = useToast();
   const { notifications } = useDevice();
-  const [isRestored, setIsRestored] = useState(Boolean(restoredValues));
+  const [restoredStep, setRestoredStep] = useState(restoredValues ? initialStep : null);
   const [isSavingDraft, setIsSavingDraft] = useState(false);
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const listingForm = useListingForm({
@@ -38,7 +39,7 @@ export function PublishListingForm({
     initialStep,
   });
   const { form, step, stepIndex, goToStep, price, uploads } = listingForm;
-  const finishAutosave = useAutosaveUntilFinished(form, saveUnfinished);
+  const finishAutosave = useAutosaveUntilFinished(listingForm, saveUnfinished);
   const isLastStep = step === STEPS.at(-1);
 
   async function saveAndCloseForm(successMessage, overrides) {
@@ -67,7 +68,8 @@ export function PublishListingForm({
 
   function resetForm() {
     form.reset(initialValues);
-    setIsRestored(false);
+    setRestoredStep(null);
+    goToStep(STEPS[0]);
   }
 
   const publishLabel =
@@ -81,9 +83,23 @@ export function PublishListingForm({
       navigation={navigation}
       title={t(isLastStep ? 'sell.guide.title' : 'sell.form.title')}
       subheader={<StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />}
+      headerAction={
+        !draft &&
+        stepIndex > 0 && (
+          <IconButton
+            icon={X}
+            label={t('sell.form.saveAndExit')}
+            onPress={() => navigation.goBack()}
+          />
+        )
+      }
       notice={
-        isRestored &&
-        stepIndex === 0 && <RestoredNotice onPress={() => setIsConfirmingReset(true)} />
+        step === restoredStep && (
+          <RestoredNotice
+            vehicle={stepIndex > 0 ? form.getValues() : null}
+            onPress={() => setIsConfirmingReset(true)}
+          />
+        )
       }
       submitLabel={isLastStep ? publishLabel : t('common.continue')}
       isSubmitSaving={isLastStep}
@@ -107,23 +123,32 @@ export function PublishListingForm({
 }
 
 /** Returns the function that deletes the unfinished values and ignores later saves. */
-function useAutosaveUntilFinished(form, saveUnfinished) {
+function useAutosaveUntilFinished({ form, step }, saveUnfinished) {
   const isFinishedRef = useRef(false);
   const saveValues = useCallback(
-    (values) => !isFinishedRef.current && saveUnfinished(values),
-    [saveUnfinished],
+    (values) => !isFinishedRef.current && saveUnfinished({ ...values, step }),
+    [saveUnfinished, step],
   );
   useDraftAutosave(form, saveValues);
+
+  // A change of step changes no value, so the autosave does not see it.
+  const { getValues } = form;
+  useEffect(() => {
+    saveValues(getValues());
+  }, [getValues, saveValues]);
+
   return () => {
     isFinishedRef.current = true;
     return saveUnfinished(null);
   };
 }
 
-function RestoredNotice({ onPress }) {
+/** `vehicle` is named on a step that does not show it. */
+function RestoredNotice({ vehicle, onPress }) {
   const { t } = useTranslation();
+  const title = vehicle && `${vehicle.plate} · ${vehicle.make.name} ${vehicle.model.name}`;
   return (
-    <Notice tone="brand" icon={FilePen} message={t('sell.form.restored')}>
+    <Notice tone="brand" icon={FilePen} title={title} message={t('sell.form.restored')}>
       <Button variant="link" isCompact label={t('sell.form.startOver')} onPress={onPress} />
     </Notice>
   );

@@ -89,6 +89,7 @@ export const sell = {
       price: 'Price',
     },
     restored: 'We kept what you had entered.',
+    saveAndExit: 'Save and exit',
     startOver: 'Start over',
     publishFor: 'Publish for {{price}}',
     published: 'Done! Your vehicle is published.',

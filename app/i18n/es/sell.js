@@ -89,6 +89,7 @@ export const sell = {
       price: 'Precio',
     },
     restored: 'Guardamos lo que llevabas.',
+    saveAndExit: 'Guardar y salir',
     startOver: 'Empezar de nuevo',
     publishFor: 'Publicar por {{price}}',
     published: '¡Listo! Tu vehículo ya está publicado.',

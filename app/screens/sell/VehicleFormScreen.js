@@ -5,8 +5,12 @@ import { Screen } from '../../components/navigation';
 import { EditListingForm } from '../../components/sell/EditListingForm';
 import { PublishListingForm } from '../../components/sell/PublishListingForm';
 import { useSession } from '../../context/SessionContext';
-import { EMPTY_LISTING_VALUES, STEPS, toFormValues } from '../../domain/listingForm';
-import { requeueExpiredPhotos } from '../../domain/listingPhotos';
+import {
+  EMPTY_LISTING_VALUES,
+  restoreUnfinishedListing,
+  STEPS,
+  toFormValues,
+} from '../../domain/listingForm';
 import { useMyListing, useUnfinishedListing } from '../../hooks/myListings';
 
 /** Params: `listingId` and `step` to edit a listing, or `valuation` to prefill a new one. */
@@ -22,17 +26,15 @@ export function VehicleFormScreen({ navigation, route }) {
 
 function NewListingForm({ navigation, valuation }) {
   const { user } = useSession();
-  const { value: unfinishedValues, isLoading, saveValue } = useUnfinishedListing();
+  const { value: unfinishedListing, isLoading, saveValue } = useUnfinishedListing();
   if (isLoading) return null;
+  const restored = restoreUnfinishedListing(unfinishedListing);
   return (
     <PublishListingForm
       navigation={navigation}
       initialValues={{ ...EMPTY_LISTING_VALUES, city: user.city, ...valuation }}
-      restoredValues={
-        unfinishedValues?.plate
-          ? { ...unfinishedValues, photos: requeueExpiredPhotos(unfinishedValues.photos) }
-          : null
-      }
+      initialStep={restored?.step}
+      restoredValues={restored?.values}
       saveUnfinished={saveValue}
     />
   );
