@@ -847,6 +847,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /dealer/open-listings:
+    get:
+      operationId: dealer_open_listings_list
+      description: The listings among `id` on which the dealer can offer. The others
+        are left out.
+      parameters:
+      - in: query
+        name: id
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+          minItems: 1
+        required: true
+      tags:
+      - dealer
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOpenListingList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /documents:
     get:
       operationId: documents_list
@@ -7543,6 +7582,19 @@ components:
       - amount
       - id
       - valid_until
+    OpenListing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        firm_offer:
+          allOf:
+          - $ref: '#/components/schemas/OpenFirmOffer'
+          nullable: true
+      required:
+      - firm_offer
+      - id
     OperatorAccount:
       type: object
       description: An account as the operator sees it. With the ID number, RUNT shows
@@ -8623,6 +8675,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+    PaginatedOpenListingList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenListing'
     PaginatedOperatorAccountList:
       type: object
       required:

@@ -32,6 +32,14 @@ export function fetchDealerListings(params) {
   return apiClient.get('/dealer/listings', { params });
 }
 
+/** @returns {Promise<Schemas['PaginatedOpenListingList']>} */
+export function fetchOpenListings(listingIds) {
+  return apiClient.get('/dealer/open-listings', {
+    params: { id: listingIds },
+    paramsSerializer: { indexes: null },
+  });
+}
+
 /** @returns {Promise<Schemas['PaginatedFirmOfferList']>} */
 export function fetchFirmOffers(status) {
   return apiClient.get('/dealer/offers', { params: { status } });

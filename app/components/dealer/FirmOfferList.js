@@ -1,10 +1,11 @@
 import Gavel from 'lucide-react-native/icons/gavel';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../context/ToastContext';
 import { formatPesos } from '../../domain/money';
-import { useFirmOffers, useWithdrawDealerOffer } from '../../hooks/dealerOffers';
+import { useFirmOffers, useOpenListings, useWithdrawDealerOffer } from '../../hooks/dealerOffers';
 import { formatTimeAgo } from '../../i18n/dates';
 import { Button, Caption, Card, Column, Divider, Row, Text } from '../base';
 import { ConfirmSheet, EmptyState, PagedList } from '../feedback';
@@ -19,9 +20,19 @@ export function FirmOfferList({ status, onViewVehicles }) {
   const { t } = useTranslation();
   const toast = useToast();
   const query = useFirmOffers(status);
+  const expiredOffers = status === 'expired' ? (query.data ?? []) : [];
+  const { openListings, refetch: refetchOpenListings } = useOpenListings(
+    expiredOffers.map(({ listing }) => listing.id),
+  );
   const withdrawOffer = useWithdrawDealerOffer();
   const [offerToRevise, setOfferToRevise] = useState(null);
   const [offerToWithdraw, setOfferToWithdraw] = useState(null);
+
+  // Only a listing's latest offer is repeated, and not while the firm has an open one on it.
+  function canRepeatOffer({ id, listing }) {
+    const latestOffer = expiredOffers.find((offer) => offer.listing.id === listing.id);
+    return openListings[listing.id]?.firm_offer === null && latestOffer.id === id;
+  }
 
   async function confirmWithdrawal() {
     await withdrawOffer.mutateAsync(offerToWithdraw.id);
@@ -31,10 +42,11 @@ export function FirmOfferList({ status, onViewVehicles }) {
   return (
     <>
       <PagedList
-        query={query}
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchOpenListings()]) }}
         renderItem={({ item: offer }) => (
           <FirmOfferCard
             offer={offer}
+            canRepeat={canRepeatOffer(offer)}
             onRevise={() => setOfferToRevise(offer)}
             onWithdraw={() => setOfferToWithdraw(offer)}
           />
@@ -52,7 +64,8 @@ export function FirmOfferList({ status, onViewVehicles }) {
       {offerToRevise && (
         <OfferSheet
           listing={offerToRevise.listing}
-          openOffer={offerToRevise}
+          openOffer={offerToRevise.status === 'open' ? offerToRevise : null}
+          initialAmount={offerToRevise.amount}
           onClose={() => setOfferToRevise(null)}
         />
       )}
@@ -75,7 +88,7 @@ export function FirmOfferList({ status, onViewVehicles }) {
   );
 }
 
-function FirmOfferCard({ offer, onRevise, onWithdraw }) {
+function FirmOfferCard({ offer, canRepeat, onRevise, onWithdraw }) {
   const { t } = useTranslation();
   return (
     <Card testID="card">
@@ -106,6 +119,15 @@ function FirmOfferCard({ offer, onRevise, onWithdraw }) {
             onPress={onRevise}
           />
         </Row>
+      )}
+      {canRepeat && (
+        <Button
+          isCompact
+          variant="outlined"
+          icon={RotateCw}
+          label={t('dealer.tab.repeat')}
+          onPress={onRevise}
+        />
       )}
       {offer.introduction_id && <IntroductionButton introductionId={offer.introduction_id} />}
       {offer.status === 'chosen' && !offer.introduction_id && (

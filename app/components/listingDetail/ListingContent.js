@@ -12,6 +12,7 @@ import { Button, Column, Notice, SectionHeader, Text } from '../base';
 import { InstalmentEstimate } from '../credit/InstalmentEstimate';
 import { CacheAge } from '../feedback';
 import { QuestionsSection } from '../questions/QuestionsSection';
+import { DealerOfferCard } from './DealerOfferCard';
 import { ListingBody } from './ListingBody';
 import { ListingGallery, useGallerySize } from './ListingGallery';
 import { ListingSummary } from './ListingSummary';
@@ -22,12 +23,12 @@ import { PapersSection } from './PapersSection';
 import { PriceRatingCard } from './PriceRatingCard';
 import { SpecsCard } from './SpecsCard';
 
-/** `query` is a loaded `useListingDetail`. */
-export function ListingContent({ query }) {
+/** `query` is a loaded `useListingDetail`, and `openListing` its row of `useOpenListings`. */
+export function ListingContent({ query, openListing, onRefresh, onBid }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireMember = useRequireMember();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
   const galleryBottom = useGallerySize().height - radii.sheet;
   const [isGalleryHidden, setIsGalleryHidden] = useState(false);
   const listing = query.data;
@@ -60,6 +61,9 @@ export function ListingContent({ query }) {
           </Column>
           {isSuspicious && <LowPriceWarning listing={listing} />}
           <OwnBidNotice listing={listing} />
+          {openListing && (
+            <DealerOfferCard listing={listing} firmOffer={openListing.firm_offer} onBid={onBid} />
+          )}
           <SpecsCard listing={listing} />
           {listing.guide_prices && !isSuspicious && <PriceRatingCard listing={listing} />}
           <PapersSection declaration={listing.legal_declaration} />

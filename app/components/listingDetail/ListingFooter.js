@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getBidBlocker } from '../../domain/bidding';
-import { formatPesos } from '../../domain/money';
 import { openRoute } from '../../navigation/openRoute';
-import { Button, Caption, Column, Row, Text } from '../base';
+import { Button, Caption, Row } from '../base';
 import { ShowroomContactButton } from '../showroom/ShowroomContactButton';
+import { DealerFooter } from './DealerFooter';
+import { FooterAmount } from './FooterAmount';
 
-export function ListingFooter({ listing, onBid }) {
+/** `openListing` is the listing's row of `useOpenListings`, which `isLoading` may still bring. */
+export function ListingFooter({ listing, openListing, isLoading, onBid }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const blocker = getBidBlocker(listing);
@@ -27,6 +29,7 @@ export function ListingFooter({ listing, onBid }) {
     );
   }
   if (blocker === 'showroom') return <ShowroomContactButton listing={listing} />;
+  if (openListing) return <DealerFooter listing={listing} firmOffer={openListing.firm_offer} />;
   if (listing.status !== 'active') {
     return (
       <>
@@ -43,6 +46,7 @@ export function ListingFooter({ listing, onBid }) {
         <Button
           label={t('explore.bid.action')}
           isDisabled={blocker !== null}
+          isLoading={isLoading}
           onPress={onBid}
           style={styles.bidButton}
         />
@@ -55,14 +59,12 @@ function TopBid({ listing }) {
   const { t } = useTranslation();
   const hasBids = listing.bid_count > 0;
   return (
-    <Column flex={1} accessible aria-live="polite">
-      <Caption>
-        {hasBids ? t('explore.topBid', { count: listing.bid_count }) : t('explore.detail.noBids')}
-      </Caption>
-      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-        {formatPesos(hasBids ? listing.top_bid_amount : listing.asking_price)}
-      </Text>
-    </Column>
+    <FooterAmount
+      label={
+        hasBids ? t('explore.topBid', { count: listing.bid_count }) : t('explore.detail.noBids')
+      }
+      amount={hasBids ? listing.top_bid_amount : listing.asking_price}
+    />
   );
 }
 

@@ -50,6 +50,14 @@ export const dealer = {
     disableConfirm: 'Yes, stop them',
   },
 
+  detail: {
+    openTitle: 'Open to dealer offers',
+    openMessage: "The seller will see your firm's name.",
+    offeredTitle: 'Your firm has made an offer',
+    makeOffer: 'Make an offer',
+    bid: 'Bid as a private buyer',
+  },
+
   tab: {
     sections: { vehicles: 'Vehicles', open: 'Open', chosen: 'Won', expired: 'Expired' },
     askingPrice: 'Asking price',
@@ -59,6 +67,7 @@ export const dealer = {
     firmOffer: 'Your offer',
     submit: 'Make an offer',
     revise: 'Revise offer',
+    repeat: 'Offer again',
     withdraw: 'Withdraw',
     amount: 'Offer amount',
     validity: 'Days valid',

@@ -50,6 +50,14 @@ export const dealer = {
     disableConfirm: 'Sí, dejar de recibirlas',
   },
 
+  detail: {
+    openTitle: 'Abierto a concesionarios',
+    openMessage: 'Quien vende verá el nombre de tu concesionario.',
+    offeredTitle: 'Tu concesionario ya ofertó',
+    makeOffer: 'Hacer oferta',
+    bid: 'Ofertar como particular',
+  },
+
   tab: {
     sections: { vehicles: 'Vehículos', open: 'Vigentes', chosen: 'Ganadas', expired: 'Vencidas' },
     askingPrice: 'Precio pedido',
@@ -59,6 +67,7 @@ export const dealer = {
     firmOffer: 'Tu oferta',
     submit: 'Ofertar',
     revise: 'Cambiar oferta',
+    repeat: 'Ofertar de nuevo',
     withdraw: 'Retirar',
     amount: 'Valor de la oferta',
     validity: 'Días de vigencia',

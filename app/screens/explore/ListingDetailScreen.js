@@ -9,6 +9,7 @@ import { ListingFooter } from '../../components/listingDetail/ListingFooter';
 import { ListingSkeleton } from '../../components/listingDetail/ListingSkeleton';
 import { Screen } from '../../components/navigation';
 import { useRequireMember } from '../../context/SignInContext';
+import { useOpenListings } from '../../hooks/dealerOffers';
 import { useListingDetail } from '../../hooks/explore';
 import { openRoute } from '../../navigation/openRoute';
 
@@ -17,6 +18,8 @@ export function ListingDetailScreen({ navigation, route }) {
   const requireMember = useRequireMember();
   const { listingId } = route.params;
   const query = useListingDetail(listingId);
+  const dealerQuery = useOpenListings([listingId]);
+  const openListing = dealerQuery.openListings[listingId];
   const [isBidSheetOpen, setIsBidSheetOpen] = useState(false);
   const listing = query.data;
 
@@ -52,10 +55,25 @@ export function ListingDetailScreen({ navigation, route }) {
     <Screen
       header={null}
       isScrollable={false}
-      footer={listing && <ListingFooter listing={listing} onBid={openBidSheet} />}
+      footer={
+        listing && (
+          <ListingFooter
+            listing={listing}
+            openListing={openListing}
+            isLoading={dealerQuery.isLoading}
+            onBid={openBidSheet}
+          />
+        )
+      }
     >
       {listing ? (
-        <ListingContent key={listingId} query={query} />
+        <ListingContent
+          key={listingId}
+          query={query}
+          openListing={openListing}
+          onRefresh={() => Promise.all([query.refetch(), dealerQuery.refetch()])}
+          onBid={openBidSheet}
+        />
       ) : (
         <ListingSkeleton listingId={listingId} />
       )}

@@ -116,6 +116,7 @@ DEALER_ROWS = [
     ("POST", "/dealer-offers/{offer}/withdraw", {"dealer"}),
     ("GET", "/dealer/listings", DEALERS),
     ("GET", "/dealer/offers", DEALERS),
+    ("GET", "/dealer/open-listings?id={active_listing}", DEALERS),
     ("GET", "/listings/{active_listing}/consignment", SELLER),
     ("POST", "/listings/{paused_listing}/consignment", SELLER),
     ("POST", "/consignments/{requested_consignment}/cancel", SELLER),

@@ -152,6 +152,19 @@ describe('Dealer tab', () => {
     expect(screen.getByLabelText('Valor de la oferta')).toHaveDisplayValue('$ 36.000.000');
   });
 
+  test('a dismissed offer returns when its sheet is reopened', async () => {
+    await renderDealerTab();
+    await pressButton('Ofertar');
+    fireEvent.changeText(await screen.findByLabelText('Valor de la oferta'), '36000000');
+    fireEvent.press(screen.getByRole('radio', { name: '15' }));
+
+    await pressButton('Cerrar');
+    await pressButton('Ofertar');
+
+    expect(screen.getByLabelText('Valor de la oferta')).toHaveDisplayValue('$ 36.000.000');
+    expect(screen.getByRole('radio', { name: '15' })).toBeChecked();
+  });
+
   test('the search is kept across sections', async () => {
     server.onGet('/dealer/offers').reply(200, createPage([]));
     await renderDealerTab();
@@ -172,5 +185,53 @@ describe('Dealer tab', () => {
 
     expect(await screen.findByText(/Quien hizo la oferta tiene los datos/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Ver el trato' })).toBeNull();
+  });
+});
+
+describe('expired offers', () => {
+  const EXPIRED_OFFER = { ...OFFER, status: 'expired', listing: createVehicle() };
+  const OTHER_OFFER = {
+    ...EXPIRED_OFFER,
+    id: 'offer-9',
+    listing: createVehicle({ id: 'listing-9' }),
+  };
+
+  /** `OTHER_OFFER` comes last and can be repeated, so its button shows that loading has ended. */
+  async function findRepeatButtons({ offers = [EXPIRED_OFFER], openListings }) {
+    server.onGet('/dealer/listings').reply(200, createPage([]));
+    server.onGet('/dealer/offers').reply(200, createPage([...offers, OTHER_OFFER]));
+    server
+      .onGet('/dealer/open-listings')
+      .reply(200, createPage([...openListings, { id: 'listing-9', firm_offer: null }]));
+    await renderScreen(DealerScreen, { user: createUser({ role: 'dealer' }) });
+    fireEvent.press(screen.getByRole('radio', { name: 'Vencidas' }));
+    return screen.findAllByRole('button', { name: 'Ofertar de nuevo' });
+  }
+
+  test('one on an open listing is offered again from its amount', async () => {
+    server.onPost(OFFERS_URL).reply(201, OFFER);
+    const [button] = await findRepeatButtons({
+      openListings: [{ id: 'listing-1', firm_offer: null }],
+    });
+
+    fireEvent.press(button);
+    await pressButton('Enviar oferta');
+
+    await screen.findByText('Enviamos tu oferta.');
+    expect(getRequestBodies('post', OFFERS_URL)).toMatchObject([{ amount: 36_000_000 }]);
+  });
+
+  test.each([
+    ['takes no more offers', []],
+    ['has an open offer of the firm', [{ id: 'listing-1', firm_offer: OFFER }]],
+  ])('one is not offered again when its listing %s', async (_, openListings) => {
+    expect(await findRepeatButtons({ openListings })).toHaveLength(1);
+  });
+
+  test('two on one listing share one button', async () => {
+    const offers = [EXPIRED_OFFER, { ...EXPIRED_OFFER, id: 'offer-2' }];
+    const openListings = [{ id: 'listing-1', firm_offer: null }];
+
+    expect(await findRepeatButtons({ offers, openListings })).toHaveLength(2);
   });
 });

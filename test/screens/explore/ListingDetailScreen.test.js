@@ -201,3 +201,76 @@ describe('bid sheet', () => {
     expect(await screen.findByText(/^Trato no está disponible/)).toBeOnTheScreen();
   });
 });
+
+describe('a dealer', () => {
+  const OPEN_LISTINGS_URL = '/dealer/open-listings';
+  const OFFERS_URL = '/listings/listing-1/dealer-offers';
+  const FIRM_OFFER = { id: 'offer-1', amount: 36_000_000, valid_until: '2099-03-10' };
+  const asDealer = { user: createUser({ role: 'dealer' }) };
+
+  function answerOpenListing(firmOffer) {
+    const page = createPage([{ id: 'listing-1', firm_offer: firmOffer }]);
+    server.onGet(OPEN_LISTINGS_URL).reply(200, page);
+  }
+
+  test.each(['active', 'paused'])('makes an offer on an open %s listing', async (status) => {
+    answerOpenListing(null);
+    server.onPost(OFFERS_URL).reply(201, FIRM_OFFER);
+    await renderDetail({ status }, asDealer);
+    await pressButton('Hacer oferta');
+    fireEvent.changeText(screen.getByLabelText('Valor de la oferta'), '36.000.000');
+    answerOpenListing(FIRM_OFFER);
+
+    await pressButton('Enviar oferta');
+
+    await screen.findByText('Enviamos tu oferta.');
+    expect(getRequestBodies('post', OFFERS_URL)).toMatchObject([{ amount: 36_000_000 }]);
+    expect(await screen.findByRole('button', { name: 'Cambiar oferta' })).toBeOnTheScreen();
+  });
+
+  test("sees the firm's open offer and its last day", async () => {
+    answerOpenListing(FIRM_OFFER);
+
+    await renderDetail({}, asDealer);
+
+    expect(await screen.findByText('$ 36.000.000')).toBeOnTheScreen();
+    expect(screen.getByText('Vale hasta el 10 de marzo de 2099')).toBeOnTheScreen();
+  });
+
+  test('can still bid on an open listing', async () => {
+    answerOpenListing(null);
+    await renderDetail({}, asDealer);
+
+    await pressButton('Ofertar como particular');
+
+    expect(screen.getByLabelText('Valor de tu oferta')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['is closed to dealers', [200, createPage([])]],
+    ['cannot be checked', [503]],
+  ])('gets Bid when the listing %s', async (_, response) => {
+    server.onGet(OPEN_LISTINGS_URL).reply(...response);
+
+    await renderDetail({}, asDealer);
+
+    expect(await screen.findByRole('button', { name: 'Ofertar', busy: false })).toBeEnabled();
+  });
+});
+
+test('a private buyer makes no dealer request', async () => {
+  await renderDetail();
+
+  expect(server.history.get.map(({ url }) => url)).not.toContain('/dealer/open-listings');
+});
+
+test('a dismissed bid returns when its sheet is reopened', async () => {
+  await renderDetail();
+  await pressButton('Ofertar');
+  fireEvent.changeText(screen.getByLabelText('Valor de tu oferta'), '33.333.000');
+
+  await pressButton('Cerrar');
+  await pressButton('Ofertar');
+
+  expect(screen.getByLabelText('Valor de tu oferta')).toHaveDisplayValue('$ 33.333.000');
+});
