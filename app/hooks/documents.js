@@ -24,7 +24,7 @@ function useDeviceSets() {
   return useStoredValue('document-sets');
 }
 
-/** Each introduction and each correction has its own draft, keyed by its id. */
+/** Each introduction, consigned listing and correction has its own draft, keyed by its id. */
 export function useDocumentDraft(sourceId = 'new') {
   return useStoredValue(`document-draft:${sourceId}`);
 }

@@ -1,5 +1,12 @@
-import { callApi, createSeededSession } from '../support/api';
+import {
+  callApi,
+  createListing,
+  createSeededSession,
+  createSession,
+  placeBid,
+} from '../support/api';
 import { closeSheet, getButton, getInput, getText, openApp, selectSection } from '../support/app';
+import { createOptedInListing } from '../support/dealers';
 import { findSeededListing } from '../support/deals';
 import { answerRequests, expect, failRequests, stallRequests, test } from '../support/screenshots';
 
@@ -60,6 +67,10 @@ test('Dealer tab', async ({ page, capture }) => {
   await getInput(page, 'Valor de la oferta').fill('780.000.000');
   await capture('dealer-offer-sheet-warning');
   await closeSheet(page);
+  await getButton(page, 'Ofertar').first().click();
+  await expect(getInput(page, 'Valor de la oferta')).toHaveValue(/780\.000\.000/);
+  await capture('dealer-offer-sheet-restored');
+  await closeSheet(page);
 
   await getInput(page, 'Buscar').fill('ferrari');
   await getText(page, 'Sin resultados').waitFor();
@@ -79,6 +90,46 @@ test('Dealer tab', async ({ page, capture }) => {
   await capture('dealer-firm-offers-won');
   await selectSection(page, 'Vencidas');
   await capture('dealer-firm-offers-expired');
+});
+
+test("a dealer's Listing Detail, then offering again", async ({ page, capture }) => {
+  const listing = await createOptedInListing(await createSession());
+  await placeBid(await createSession(), listing, 30_000_000);
+  const session = await createSession({ role: 'dealer', partner_name: 'Autos de la Sabana' });
+  await openScreen(page, { path: `/listings/${listing.id}`, session });
+  await getButton(page, 'Ofertar como particular').scrollIntoViewIfNeeded();
+  await capture('dealer-listing-detail-open');
+
+  await getButton(page, 'Hacer oferta').click();
+  await getInput(page, 'Valor de la oferta').fill('36.000.000');
+  await getButton(page, 'Enviar oferta').click();
+  await getText(page, 'Tu concesionario ya ofertó').waitFor();
+  await capture('dealer-listing-detail-offered');
+
+  await openScreen(page, { path: '/dealer', session });
+  await selectSection(page, 'Vigentes');
+  await getButton(page, 'Retirar').first().click();
+  await getButton(page, 'Sí, retirar').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await selectSection(page, 'Vencidas');
+  await getButton(page, 'Ofertar de nuevo').first().waitFor();
+  await capture('dealer-firm-offers-repeat');
+});
+
+test('documents of a sold consignment', async ({ page, capture }) => {
+  const session = await createSession();
+  const listing = await createListing(session);
+  const { id } = await callApi('POST', `/listings/${listing.id}/consignment`, { session });
+  const operator = await createSeededSession('operator');
+  await callApi('POST', `/operator/consignments/${id}/approve`, { session: operator });
+  const body = { sale_price: 39_000_000 };
+  await callApi('POST', `/operator/consignments/${id}/close`, { session: operator, body });
+  await openScreen(page, { path: `/listings/${listing.id}/consignment`, session });
+
+  await getButton(page, 'Generar documentos').click();
+
+  await expect(getInput(page, 'Placa')).toHaveValue(listing.plate);
+  await capture('dealer-consignment-documents');
 });
 
 test('received dealer offers', async ({ page, capture }) => {
@@ -138,6 +189,15 @@ test('consignment outcomes', async ({ page, capture }) => {
   }
   await getButton(page, 'Solicitar consignación').click();
   await capture('dealer-consignment-confirm');
+});
+
+test('a restored sale price', async ({ page, capture }) => {
+  await openAs(page, 'operator', '/operator/showroom');
+  await getButton(page, 'Cerrar venta').first().click();
+  await getInput(page, 'Precio de venta').fill('96.500.000');
+  await closeSheet(page);
+  await getButton(page, 'Cerrar venta').first().click();
+  await capture('dealer-operator-showroom-close-restored');
 });
 
 test('signed out', async ({ page, capture }) => {

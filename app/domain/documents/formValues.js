@@ -122,6 +122,14 @@ export function createIntroductionPrefill({ vehicle, amount, seller, buyer }) {
   };
 }
 
+/** Takes the seller's own listing and its consignment. Either is missing if it did not load. */
+export function createConsignmentPrefill({ listing, consignment }) {
+  return {
+    ...(listing && createVehiclePrefill(listing)),
+    price: consignment?.sale_price ?? undefined,
+  };
+}
+
 /** Returns what the user's own records say about `plate`, or null. Later sources take priority. */
 export function findPlatePrefill(plate, { listings, introductions, documentSets }) {
   const introduction = introductions.find(

@@ -31,7 +31,7 @@ export function ConsignmentScreen({ navigation, route }) {
         <Button
           icon={FileText}
           label={t('dealer.consignment.generateDocuments')}
-          onPress={() => navigation.navigate('DocumentForm')}
+          onPress={() => navigation.navigate('DocumentForm', { listingId: overview.listing.id })}
         />
       );
     }

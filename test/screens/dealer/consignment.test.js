@@ -53,7 +53,7 @@ describe('Consignment', () => {
 
     await pressButton('Generar documentos');
 
-    expect(navigate).toHaveBeenCalledWith('DocumentForm', undefined);
+    expect(navigate).toHaveBeenCalledWith('DocumentForm', { listingId: 'listing-1' });
   });
 
   test('a listing that is not for sale has no request button', async () => {
@@ -155,6 +155,17 @@ describe('Operator', () => {
     fireEvent.press(secondButton);
 
     expect(await screen.findByLabelText('Motivo')).toHaveDisplayValue('');
+  });
+
+  test('a dismissed sale price returns when its sheet is reopened', async () => {
+    await renderAsOperator(OperatorShowroomScreen);
+    await pressButton('Cerrar venta');
+    fireEvent.changeText(await screen.findByLabelText('Precio de venta'), '39.000.000');
+
+    await pressButton('Cerrar');
+    await pressButton('Cerrar venta');
+
+    expect(screen.getByLabelText('Precio de venta')).toHaveDisplayValue('$ 39.000.000');
   });
 
   test('closing a sale sends its price', async () => {

@@ -8,6 +8,7 @@ import { DocumentSetScreen } from '../../../app/screens/documents/DocumentSetScr
 import { DocumentsScreen } from '../../../app/screens/documents/DocumentsScreen';
 import { createPrivateStorage } from '../../../app/services/privateStorage';
 import { DETAILS, DOCUMENT_SET } from '../../fixtures/documents';
+import { createOwnListing } from '../../support/myListings';
 import { renderScreen } from '../../support/renderScreen';
 import { createErrorBody, createPage, createUser, server } from '../../support/server';
 
@@ -253,5 +254,48 @@ describe('set', () => {
     });
 
     expect(await screen.findByText(/<title>Contrato de mandato JKL427/)).toBeOnTheScreen();
+  });
+});
+
+describe('a sold consignment', () => {
+  const listing = createOwnListing({ status: 'sold' });
+  const params = { listingId: listing.id };
+
+  beforeEach(() => {
+    const consignment = { status: 'sold', sale_price: 71_000_000 };
+    server.onGet('/listings/listing-1/consignment').reply(200, { listing, consignment });
+    server.onGet('/me/listings/listing-1').reply(200, listing);
+  });
+
+  test('fills the plate, the vehicle and the sale price', async () => {
+    await renderDocuments(DocumentFormScreen, { params });
+
+    await pressButton('Continuar');
+
+    await screen.findByLabelText('Paso 2 de 7');
+    expect((await storage.getItem('document-draft:listing-1')).values).toMatchObject({
+      plate: 'JKL427',
+      price: 71_000_000,
+      vehicle: { make: 'Nissan', model: 'Kicks', year: 2021, fuel: 'gasoline' },
+      terms: { km: 48_300 },
+    });
+  });
+
+  test('keeps a price that was typed earlier', async () => {
+    const values = createValuesFromDetails({ ...DETAILS, price: 70_500_000 });
+    await storage.setItem('document-draft:listing-1', { step: 'terms', values });
+
+    await renderDocuments(DocumentFormScreen, { params });
+
+    expect(await screen.findByLabelText('Precio de venta')).toHaveDisplayValue('$ 70.500.000');
+  });
+
+  test('opens an empty form when nothing about it can be loaded', async () => {
+    server.reset();
+    server.onGet().networkError();
+
+    await renderDocuments(DocumentFormScreen, { params });
+
+    expect(await screen.findByLabelText('Placa')).toHaveDisplayValue('');
   });
 });
