@@ -7,6 +7,7 @@ import {
   createOptionalTextSchema,
   createTextSchema,
 } from './schemas';
+import { normalizeSearchText } from './text';
 import { getMaxYear, MIN_YEAR } from './vehicleYears';
 
 const MIN_REFERENCE_PRICE = 500_000;
@@ -17,6 +18,21 @@ function createYearSchema({ min = MIN_YEAR, max } = {}) {
 
 export function formatAliases(aliases) {
   return aliases.join(', ');
+}
+
+/** Whether the name or an alias of a make or a model contains `search`. */
+export function matchesSearch({ name, aliases }, search) {
+  const searchText = normalizeSearchText(search);
+  return [name, ...aliases].some((text) => normalizeSearchText(text).includes(searchText));
+}
+
+/** The heading under which a make is listed: its unaccented initial, or "#". */
+export function getIndexLetter({ name }) {
+  return (
+    normalizeSearchText(name)
+      .match(/^[a-z]/)?.[0]
+      .toUpperCase() ?? '#'
+  );
 }
 
 function parseAliases(text) {

@@ -31,6 +31,13 @@ export function isFeeOutdated(rate, today) {
   return !isPercentageKind(rate.kind) && rate.effective_date.slice(0, 4) < today.slice(0, 4);
 }
 
+/** Returns why the operator must add a value to `rates`, of one kind and newest first, or null. */
+export function findRateProblem(rates, today) {
+  const currentRate = findCurrentRate(rates, today);
+  if (!currentRate) return 'noCurrentRate';
+  return isFeeOutdated(currentRate, today) ? 'outdatedFee' : null;
+}
+
 export function createRateSchema(kind) {
   return z.object({
     value: isPercentageKind(kind)

@@ -1,11 +1,27 @@
 import * as editing from '../services/catalogEditing';
 import { useApiMutation, usePagedQuery } from './api';
+import { useMakes } from './catalog';
 
 export function useEditableMakes() {
   return usePagedQuery({
     queryKey: ['catalog', 'editable-makes'],
     fetchFirstPage: editing.fetchEditableMakes,
   });
+}
+
+/** `getVehicleTypes(make)` returns the types of the make's models, or undefined until `isLoaded`. */
+export function useMakeVehicleTypes() {
+  const makesByType = { car: useMakes('car').data, motorcycle: useMakes('motorcycle').data };
+  const isLoaded = Object.values(makesByType).every(Boolean);
+
+  function getVehicleTypes(make) {
+    if (!isLoaded) return undefined;
+    return Object.keys(makesByType).filter((type) =>
+      makesByType[type].some(({ id }) => id === make.id),
+    );
+  }
+
+  return { isLoaded, getVehicleTypes };
 }
 
 export function useSaveMake() {

@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { formatPesos } from '../../domain/money';
 import { usePriceReferences } from '../../hooks/catalogEditing';
 import { formatDate } from '../../i18n/dates';
-import { Tag } from '../base';
-import { EmptyState, PagedList } from '../feedback';
-import { CatalogRow } from './CatalogRow';
+import { ListRow, Text } from '../base';
+import { EmptyState } from '../feedback';
+import { GroupedList } from './GroupedList';
 
 export function PriceReferenceList({ modelId, onEdit }) {
   const { t } = useTranslation();
   return (
-    <PagedList
+    <GroupedList
       query={usePriceReferences(modelId)}
-      gap="sm"
-      renderItem={({ item: reference }) => (
-        <CatalogRow
-          title={formatPesos(reference.median_price)}
-          subtitle={`${reference.source} · ${formatDate(reference.updated_at)}`}
-          trailing={<Tag tone="brand" label={String(reference.year)} />}
+      getGroupTitle={({ year }) => t('catalog.modelYear', { year })}
+      renderRow={(reference) => (
+        <ListRow
+          title={reference.source}
+          subtitle={formatDate(reference.updated_at)}
+          trailing={<Text variant="bodyStrong">{formatPesos(reference.median_price)}</Text>}
           onPress={() => onEdit(reference)}
         />
       )}

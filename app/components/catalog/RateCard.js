@@ -1,20 +1,48 @@
+import Car from 'lucide-react-native/icons/car';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Fragment } from 'react';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../design-system/tokens';
 import { getBogotaDate } from '../../domain/dates';
-import { findCurrentRate, formatRateValue, isFeeOutdated } from '../../domain/regulatoryRates';
-import { formatDate, getMonthName } from '../../i18n/dates';
-import { Card, Column, Divider, IconButton, ListRow, Notice, SectionHeader, Tag } from '../base';
+import { findCurrentRate, findRateProblem } from '../../domain/regulatoryRates';
+import {
+  Button,
+  Caption,
+  Card,
+  Column,
+  Divider,
+  IconButton,
+  IconWell,
+  Row,
+  SectionHeader,
+} from '../base';
+import { CurrentRatePanel, RateRow } from './RateValues';
 
-const SHOWN_RATE_COUNT = 4;
+const KIND_ICONS = {
+  usuryCap: Percent,
+  carTransferFee: Car,
+  motorcycleTransferFee: Motorbike,
+  withholdingTax: ReceiptText,
+};
 
-/** The latest `rates` of one kind, newest first. `onEdit` gets a saved rate or a new one. */
+/** `rates` are of one kind, newest first. `onEdit` gets a saved rate or a new one. */
 export function RateCard({ kind, rates, onEdit }) {
   const { t } = useTranslation();
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const today = getBogotaDate();
   const currentRate = findCurrentRate(rates, today);
+  const problem = findRateProblem(rates, today);
+  const otherRates = rates.filter((rate) => rate !== currentRate);
+  const scheduledRates = otherRates.filter((rate) => rate.effective_date > today);
+  const pastRateCount = otherRates.length - scheduledRates.length;
+  const listedRates = isHistoryOpen ? otherRates : scheduledRates;
   const title = t(`catalog.rateKinds.${kind}`);
 
   function addRate() {
@@ -23,50 +51,62 @@ export function RateCard({ kind, rates, onEdit }) {
 
   return (
     <Card>
-      <SectionHeader
-        title={title}
-        subtitle={t(`catalog.rateUses.${kind}`)}
-        trailing={
-          <IconButton
-            icon={Plus}
-            variant="filled"
-            label={t('catalog.addRate', { title })}
-            onPress={addRate}
-          />
-        }
-      />
-      {!currentRate && (
-        <Notice tone="warning" icon={TriangleAlert} message={t('catalog.noCurrentRate')} />
+      <Row>
+        <IconWell icon={KIND_ICONS[kind]} />
+        <Column flex={1}>
+          <SectionHeader title={title} />
+        </Column>
+        <IconButton
+          icon={Plus}
+          variant="filled"
+          label={t('catalog.addRate', { title })}
+          onPress={addRate}
+        />
+      </Row>
+      {currentRate && (
+        <CurrentRatePanel
+          rate={currentRate}
+          isOutdated={problem !== null}
+          onPress={() => onEdit(currentRate)}
+        />
       )}
-      {currentRate && isFeeOutdated(currentRate, today) && (
-        <Notice tone="warning" icon={TriangleAlert} message={t('catalog.outdatedFee')} />
+      {problem ? (
+        <Caption color="warning">{t(`catalog.${problem}`)}</Caption>
+      ) : (
+        <Caption>{t(`catalog.rateUses.${kind}`)}</Caption>
       )}
-      <Column>
-        {rates.slice(0, SHOWN_RATE_COUNT).map((rate) => (
-          <Fragment key={rate.id}>
-            <Divider />
-            <ListRow
-              title={formatRateValue(rate)}
-              subtitle={describePeriod(rate, t)}
-              trailing={<StatusTag rate={rate} isCurrent={rate === currentRate} today={today} />}
-              onPress={() => onEdit(rate)}
-            />
-          </Fragment>
-        ))}
-      </Column>
+      {otherRates.length > 0 && (
+        <Column style={styles.history}>
+          {listedRates.map((rate) => (
+            <Fragment key={rate.id}>
+              <Divider />
+              <RateRow
+                rate={rate}
+                isScheduled={scheduledRates.includes(rate)}
+                onPress={() => onEdit(rate)}
+              />
+            </Fragment>
+          ))}
+          {pastRateCount > 0 && (
+            <>
+              <Divider />
+              <Button
+                variant="link"
+                isCompact
+                icon={isHistoryOpen ? ChevronUp : ChevronDown}
+                aria-expanded={isHistoryOpen}
+                label={t(isHistoryOpen ? 'catalog.hidePastRates' : 'catalog.showPastRates', {
+                  count: pastRateCount,
+                })}
+                onPress={() => setIsHistoryOpen(!isHistoryOpen)}
+              />
+            </>
+          )}
+        </Column>
+      )}
     </Card>
   );
 }
 
-function StatusTag({ rate, isCurrent, today }) {
-  const { t } = useTranslation();
-  if (isCurrent) return <Tag tone="success" label={t('catalog.currentRate')} />;
-  if (rate.effective_date > today) return <Tag tone="brand" label={t('catalog.scheduledRate')} />;
-  return <Tag label={t('catalog.pastRate')} />;
-}
-
-function describePeriod({ kind, effective_date: date }, t) {
-  if (kind !== 'usuryCap') return t('catalog.sinceDate', { date: formatDate(date) });
-  const [year, month] = date.split('-');
-  return t('catalog.duringMonth', { month: getMonthName(Number(month)), year });
-}
+// The last row brings its own padding.
+const styles = StyleSheet.create({ history: { marginBottom: -spacing.md } });

@@ -2,31 +2,39 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/base';
-import { CatalogRow } from '../../components/catalog/CatalogRow';
+import { Button, Column } from '../../components/base';
+import { GroupedList } from '../../components/catalog/GroupedList';
+import { MakeRow } from '../../components/catalog/MakeRow';
 import { MakeSheet } from '../../components/catalog/MakeSheet';
-import { EmptyState, PagedList } from '../../components/feedback';
+import { EmptyState } from '../../components/feedback';
 import { SearchInput } from '../../components/forms';
 import { Screen } from '../../components/navigation';
-import { formatAliases } from '../../domain/catalogEditing';
-import { normalizeSearchText } from '../../domain/text';
-import { useEditableMakes } from '../../hooks/catalogEditing';
+import { SectionChips } from '../../components/navigation/SectionChips';
+import { spacing } from '../../design-system/tokens';
+import { getIndexLetter, matchesSearch } from '../../domain/catalogEditing';
+import { useEditableMakes, useMakeVehicleTypes } from '../../hooks/catalogEditing';
 
 export function OperatorCatalogScreen({ navigation }) {
   const { t } = useTranslation();
   const makes = useEditableMakes();
+  const { getVehicleTypes, isLoaded: hasVehicleTypes } = useMakeVehicleTypes();
   const [search, setSearch] = useState('');
+  const [typeFilter, setTypeFilter] = useState('all');
   const [isAdding, setIsAdding] = useState(false);
 
   function openMake(make) {
     navigation.navigate('OperatorMake', { makeId: make.id });
   }
 
-  function matchesSearch(make) {
-    const names = formatAliases([make.name, ...make.aliases]);
-    return normalizeSearchText(names).includes(normalizeSearchText(search));
-  }
+  // A search ignores the type, or a make of the other type would seem to be missing.
+  const isSearching = search.trim() !== '';
+  const shownMakes = makes.data?.filter((make) =>
+    isSearching
+      ? matchesSearch(make, search)
+      : typeFilter === 'all' || getVehicleTypes(make)?.includes(typeFilter),
+  );
 
   return (
     <Screen
@@ -34,21 +42,29 @@ export function OperatorCatalogScreen({ navigation }) {
       isScrollable={false}
       footer={<Button icon={Plus} label={t('catalog.addMake')} onPress={() => setIsAdding(true)} />}
     >
-      <PagedList
-        query={makes}
-        data={makes.data?.filter(matchesSearch) ?? []}
-        gap="sm"
-        header={
-          <SearchInput
-            placeholder={t('catalog.searchMake')}
-            value={search}
-            onChangeText={setSearch}
+      <Column gap="sm" style={styles.filters}>
+        <SearchInput
+          placeholder={t('catalog.searchMake')}
+          value={search}
+          onChangeText={setSearch}
+        />
+        {hasVehicleTypes && !isSearching && (
+          <SectionChips
+            labels={t('catalog.typeFilters', { returnObjects: true })}
+            section={typeFilter}
+            onSelect={setTypeFilter}
           />
-        }
-        renderItem={({ item: make }) => (
-          <CatalogRow
-            title={make.name}
-            subtitle={formatAliases(make.aliases)}
+        )}
+      </Column>
+      <GroupedList
+        key={typeFilter}
+        query={makes}
+        rows={shownMakes}
+        getGroupTitle={getIndexLetter}
+        renderRow={(make) => (
+          <MakeRow
+            make={make}
+            vehicleTypes={getVehicleTypes(make)}
             onPress={() => openMake(make)}
           />
         )}
@@ -70,3 +86,7 @@ export function OperatorCatalogScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

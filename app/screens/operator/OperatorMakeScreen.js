@@ -1,72 +1,74 @@
+import sortBy from 'lodash/sortBy';
 import Car from 'lucide-react-native/icons/car';
-import Motorbike from 'lucide-react-native/icons/motorbike';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton } from '../../components/base';
-import { CatalogRow } from '../../components/catalog/CatalogRow';
+import { Button } from '../../components/base';
+import { GroupedList } from '../../components/catalog/GroupedList';
+import { MakeCard } from '../../components/catalog/MakeCard';
 import { MakeSheet } from '../../components/catalog/MakeSheet';
+import { ModelRow } from '../../components/catalog/ModelRow';
 import { ModelSheet } from '../../components/catalog/ModelSheet';
-import { EmptyState, PagedList } from '../../components/feedback';
-import { Header, Screen } from '../../components/navigation';
-import { formatAliases } from '../../domain/catalogEditing';
+import { EmptyState } from '../../components/feedback';
+import { SearchInput } from '../../components/forms';
+import { Screen } from '../../components/navigation';
+import { matchesSearch } from '../../domain/catalogEditing';
 import { useEditableMakes, useEditableModels } from '../../hooks/catalogEditing';
+
+const MIN_SEARCHABLE_MODEL_COUNT = 8;
 
 export function OperatorMakeScreen({ route }) {
   const { t } = useTranslation();
   const makeId = Number(route.params.makeId);
   const make = useEditableMakes().data?.find(({ id }) => id === makeId);
   const models = useEditableModels(makeId);
+  const [search, setSearch] = useState('');
   const [isEditingMake, setIsEditingMake] = useState(false);
   const [editedModel, setEditedModel] = useState(null);
+  const matchingModels = models.data?.filter((model) => matchesSearch(model, search));
 
   function addModel() {
     setEditedModel({
       vehicle_type: models.data?.[0]?.vehicle_type ?? 'car',
-      name: '',
+      name: search,
       aliases: [],
       first_year: null,
       last_year: null,
     });
   }
 
-  function describeModel({ first_year: firstYear, last_year: lastYear, aliases }) {
-    const years = lastYear ? `${firstYear}–${lastYear}` : t('catalog.sinceYear', { firstYear });
-    return [years, formatAliases(aliases)].filter(Boolean).join(' · ');
-  }
-
-  const editButton = make && (
-    <IconButton
-      icon={Pencil}
-      label={t('catalog.editMake')}
-      onPress={() => setIsEditingMake(true)}
-    />
-  );
-
   return (
     <Screen
-      header={<Header title={make?.name ?? t('common.make')} trailing={editButton} />}
+      title={make ? t('catalog.modelsTitle', { make: make.name }) : t('common.make')}
       isScrollable={false}
       footer={<Button icon={Plus} label={t('catalog.addModel')} onPress={addModel} />}
     >
-      <PagedList
+      <GroupedList
         query={models}
-        gap="sm"
-        renderItem={({ item: model }) => (
-          <CatalogRow
-            icon={model.vehicle_type === 'car' ? Car : Motorbike}
-            title={model.name}
-            subtitle={describeModel(model)}
-            onPress={() => setEditedModel(model)}
-          />
-        )}
+        rows={sortBy(matchingModels, 'vehicle_type')}
+        getGroupTitle={(model) => t(`catalog.typeFilters.${model.vehicle_type}`)}
+        header={
+          <>
+            {make && (
+              <MakeCard make={make} models={models.data} onEdit={() => setIsEditingMake(true)} />
+            )}
+            {models.data?.length >= MIN_SEARCHABLE_MODEL_COUNT && (
+              <SearchInput
+                placeholder={t('catalog.searchModel')}
+                value={search}
+                onChangeText={setSearch}
+              />
+            )}
+          </>
+        }
+        renderRow={(model) => <ModelRow model={model} onPress={() => setEditedModel(model)} />}
         empty={
           <EmptyState
-            icon={Car}
-            title={t('catalog.noModelsTitle')}
-            message={t('catalog.noModelsMessage')}
+            icon={search ? Search : Car}
+            title={t(search ? 'catalog.noModelMatchTitle' : 'catalog.noModelsTitle')}
+            message={t(search ? 'catalog.noMakesMessage' : 'catalog.noModelsMessage')}
           />
         }
       />

@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getBogotaDate } from '../../../app/domain/dates';
+import { RATE_KINDS } from '../../../app/domain/regulatoryRates';
 import { OperatorCatalogScreen } from '../../../app/screens/operator/OperatorCatalogScreen';
 import { OperatorMakeScreen } from '../../../app/screens/operator/OperatorMakeScreen';
 import { OperatorPriceReferencesScreen } from '../../../app/screens/operator/OperatorPriceReferencesScreen';
@@ -40,11 +42,17 @@ const USURY_CAP = {
   source: 'Superfinanciera',
 };
 
-function renderAsOperator(Component, params) {
+function renderAsOperator(Component, params, { models = [MODEL], rates = [USURY_CAP] } = {}) {
+  server
+    .onGet('/catalog/makes')
+    .reply(({ params: query }) => [
+      200,
+      createPage(query.vehicle_type === 'car' ? [MAKES[1]] : []),
+    ]);
   server.onGet('/operator/catalog/makes').reply(200, createPage(MAKES));
-  server.onGet('/operator/catalog/models').reply(200, createPage([MODEL]));
+  server.onGet('/operator/catalog/models').reply(200, createPage(models));
   server.onGet('/operator/price-references').reply(200, createPage([REFERENCE]));
-  server.onGet('/operator/regulatory-rates').reply(200, createPage([USURY_CAP]));
+  server.onGet('/operator/regulatory-rates').reply(200, createPage(rates));
   return renderScreen(Component, { user: createUser({ role: 'operator' }), params });
 }
 
@@ -72,6 +80,56 @@ test('the make search finds an alias', async () => {
 
   expect(screen.getByText('Volkswagen')).toBeOnTheScreen();
   expect(screen.queryByText('Citroën')).toBeNull();
+});
+
+test('a make with no models is marked', async () => {
+  await renderAsOperator(OperatorCatalogScreen);
+
+  await screen.findByText('Sin líneas');
+
+  expect(screen.getByRole('button', { name: /Citroën/ })).toHaveTextContent(/Sin líneas/);
+  expect(screen.getByRole('button', { name: /Volkswagen/ })).toHaveTextContent(/Carros · VW/);
+});
+
+test('the type filter keeps the makes that have such models', async () => {
+  await renderAsOperator(OperatorCatalogScreen);
+
+  await press('Carros', 'radio');
+
+  expect(await screen.findByText('Volkswagen')).toBeOnTheScreen();
+  expect(screen.queryByText('Citroën')).toBeNull();
+});
+
+test('the make search ignores the type filter', async () => {
+  await renderAsOperator(OperatorCatalogScreen);
+  await press('Carros', 'radio');
+
+  fill('Buscar una marca', 'citroen');
+
+  expect(await screen.findByText('Citroën')).toBeOnTheScreen();
+});
+
+test('models are grouped by vehicle type', async () => {
+  const models = ['motorcycle', 'car', 'motorcycle'].map((type, id) => ({
+    ...MODEL,
+    id,
+    vehicle_type: type,
+  }));
+
+  await renderAsOperator(OperatorMakeScreen, { makeId: 2 }, { models });
+
+  const headings = await screen.findAllByText(/^(Carros|Motos)$/);
+  expect(headings.map(({ props }) => props.children)).toEqual(['Carros', 'Motos']);
+});
+
+test('a long list of models can be searched', async () => {
+  const models = [...'ABCDEFGH'].map((letter, id) => ({ ...MODEL, id, name: `Serie ${letter}` }));
+  await renderAsOperator(OperatorMakeScreen, { makeId: 2 }, { models });
+  await screen.findByText('Serie A');
+
+  fill('Buscar una línea', 'serie h');
+
+  expect(screen.getAllByText(/^Serie/)).toHaveLength(1);
 });
 
 test('a new make opens its models', async () => {
@@ -146,9 +204,40 @@ test('a price is deleted only after the confirmation', async () => {
 test('a usury cap of an earlier month is marked as past', async () => {
   await renderAsOperator(OperatorRatesScreen);
 
+  await press('Ver el valor anterior');
+
   expect(await screen.findByRole('button', { name: /marzo de 2020/ })).toHaveTextContent(
     /Anterior/,
   );
+});
+
+function createCurrentRates() {
+  return RATE_KINDS.map((kind, id) => ({
+    ...USURY_CAP,
+    id,
+    kind,
+    effective_date: getBogotaDate(),
+  }));
+}
+
+test('the summary says when every rate is in force', async () => {
+  await renderAsOperator(OperatorRatesScreen, undefined, { rates: createCurrentRates() });
+
+  expect(await screen.findByText('Todos los valores están al día.')).toBeOnTheScreen();
+});
+
+test("the summary counts a lapsed cap and an earlier year's fee", async () => {
+  const [, carFee, ...otherRates] = createCurrentRates();
+  const rates = [
+    { ...USURY_CAP, id: 9 },
+    { ...carFee, effective_date: '2020-01-01' },
+    ...otherRates,
+  ];
+
+  await renderAsOperator(OperatorRatesScreen, undefined, { rates });
+
+  expect(await screen.findByText('2 valores por actualizar')).toBeOnTheScreen();
+  expect(screen.getByText('Tasa de usura · Traspaso de carro')).toBeOnTheScreen();
 });
 
 test('a new usury cap takes a decimal comma and the previous source', async () => {
