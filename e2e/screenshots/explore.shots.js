@@ -201,6 +201,8 @@ test('favourites', async ({ page, capture }) => {
 test('shared page', async ({ page, capture }) => {
   await page.goto((await fetchSeededDetail()).share_url);
   await capture('explore-shared-page-loaded');
+  await page.evaluate(() => window.scrollTo(0, document.body.scrollHeight));
+  await capture('explore-shared-page-end');
   await page.goto(`${apiUrl}/l/${UNKNOWN_ID}`);
   await capture('explore-shared-page-unavailable');
 });

@@ -23,6 +23,8 @@ COMPANY = {
     "address": env.str("COMPANY_ADDRESS"),
     "email": env.str("COMPANY_EMAIL"),
 }
+PLAY_STORE_URL = env.str("PLAY_STORE_URL", default="")
+APP_STORE_URL = env.str("APP_STORE_URL", default="")
 PRIVACY_POLICY_VERSION = "2027-01"
 
 INSTALLED_APPS = [

@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from trato.marketplace.tests.factories import ListingFactory
 
@@ -58,3 +61,52 @@ def test_hidden_listing_gets_the_unavailable_page(client, status):
 
     assert response.status_code == 404
     assert "ya no está disponible" in response.content.decode()
+
+
+@pytest.fixture
+def store_settings(settings):
+    settings.PLAY_STORE_URL = "https://play.example/trato"
+    settings.APP_STORE_URL = "https://apps.example/trato"
+    return settings
+
+
+@pytest.mark.parametrize("status", ["active", "paused"])
+def test_page_links_to_both_stores(client, store_settings, status):
+    page = get_page(client, ListingFactory(status=status))
+
+    assert '<a href="https://play.example/trato">Google Play</a>' in page
+    assert '<a href="https://apps.example/trato">App Store</a>' in page
+
+
+def test_store_without_a_url_is_left_out(client, store_settings):
+    store_settings.APP_STORE_URL = ""
+
+    page = get_page(client, ListingFactory())
+
+    assert "Google Play" in page
+    assert "App Store" not in page
+
+
+def test_page_offers_no_download_without_a_store(client, settings):
+    settings.PLAY_STORE_URL = settings.APP_STORE_URL = ""
+
+    assert "¿No tienes la app?" not in get_page(client, ListingFactory())
+
+
+@pytest.mark.parametrize(
+    ("day_offset", "expected_label"), [(0, "SOAT vigente"), (-1, "SOAT vencido")]
+)
+def test_certificate_is_valid_through_its_last_day(client, day_offset, expected_label):
+    listing = ListingFactory(soat_expires_on=timezone.localdate() + timedelta(days=day_offset))
+
+    assert expected_label in get_page(client, listing)
+
+
+def test_only_declared_debts_are_shown(client):
+    listing = ListingFactory(has_lien=True, has_unpaid_fines=False, has_unpaid_taxes=None)
+
+    page = get_page(client, listing)
+
+    assert "Con prenda" in page
+    assert "Sin multas" in page
+    assert "impuestos" not in page.lower()

@@ -41,7 +41,6 @@ h1 {
   line-height: 30px;
 }
 h2 {
-  margin-bottom: 4px;
   font-size: 17px;
   font-weight: 600;
 }
@@ -52,6 +51,30 @@ strong {
 .secondary {
   margin-top: 4px;
   color: #616161;
+  font-size: 13px;
+  line-height: 18px;
+}
+svg[hidden] {
+  display: none;
+}
+.icon {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.75;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.bids {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+}
+.bids .icon {
+  width: 16px;
+  color: #e01a66;
 }
 .photos {
   display: flex;
@@ -61,16 +84,32 @@ strong {
   overflow-x: auto;
   scroll-snap-type: x mandatory;
 }
-.photos img {
+.photos figure {
+  position: relative;
   flex: none;
   width: 92%;
+  scroll-snap-align: center;
+}
+.photos img {
+  display: block;
+  width: 100%;
   aspect-ratio: 4 / 3;
   border-radius: 16px;
   background: #f3f3f3;
   object-fit: cover;
-  scroll-snap-align: center;
 }
-.photos img:only-child {
+.photos figcaption {
+  position: absolute;
+  right: 12px;
+  bottom: 12px;
+  padding: 2px 10px;
+  border-radius: 999px;
+  background: rgb(0 0 0 / 65%);
+  color: #fff;
+  font-size: 12px;
+  font-weight: 600;
+}
+.photos figure:only-child {
   width: 100%;
 }
 .price {
@@ -84,15 +123,38 @@ strong {
   line-height: 36px;
 }
 .tag {
-  padding: 4px 12px;
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  padding: 4px 10px;
   border-radius: 999px;
   background: #e8e8e8;
-  font-size: 13px;
-  line-height: 18px;
+  font-size: 12px;
+  font-weight: 600;
+  line-height: 16px;
+}
+.tag .icon {
+  width: 14px;
+  height: 14px;
+}
+.tag.brand {
+  background: #fff0f5;
+  color: #c2185b;
+}
+.tag.caution {
+  background: #fff8e6;
+  color: #8a650d;
 }
 .tag.success {
   background: #e6f7ef;
   color: #075f42;
+}
+.papers {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 12px;
+  padding: 0;
 }
 .specs {
   display: flex;
@@ -102,6 +164,8 @@ strong {
   border-radius: 16px;
   background: #fff;
   color: #616161;
+  font-size: 13px;
+  line-height: 18px;
   list-style: none;
   text-align: center;
 }
@@ -110,11 +174,16 @@ strong {
   display: block;
 }
 .description {
+  margin-top: 4px;
   white-space: pre-line;
 }
 .notice {
-  padding: 16px;
-  border-radius: 16px;
+  display: flex;
+  gap: 12px;
+  padding: 14px;
+  border-radius: 12px;
+  font-size: 13px;
+  line-height: 18px;
   background: #fff0f5;
 }
 .notice.warning,
@@ -126,6 +195,22 @@ strong {
   margin: auto 0;
   text-align: center;
 }
+.unavailable .secondary {
+  margin-top: 8px;
+  font: inherit;
+}
+.icon-well {
+  display: inline-flex;
+  margin-bottom: 16px;
+  padding: 18px;
+  border-radius: 20px;
+  background: #fff0f5;
+  color: #c2185b;
+}
+.icon-well .icon {
+  width: 36px;
+  height: 36px;
+}
 .button {
   display: block;
   padding: 15px;
@@ -135,4 +220,23 @@ strong {
   font-weight: 600;
   text-align: center;
   text-decoration: none;
+}
+.button:active,
+.stores a:active {
+  opacity: 0.8;
+}
+.stores {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 0 14px;
+  margin-bottom: -8px;
+  color: #616161;
+  font-size: 13px;
+}
+.stores a {
+  padding: 11px 0;
+  color: #c2185b;
+  font-weight: 600;
 }

@@ -7,6 +7,7 @@
 
 {% block content %}
 <section class="unavailable">
+  <span class="icon-well">{% include "sharing/icon.html" with name="car-front" %}</span>
   <h1>Esta publicación ya no está disponible</h1>
   <p class="secondary">Quien vende la pausó o la retiró. En Trato hay más carros y motos para ti.</p>
 </section>
