@@ -93,7 +93,8 @@ test('Dealer tab', async ({ page, capture }) => {
 });
 
 test("a dealer's Listing Detail, then offering again", async ({ page, capture }) => {
-  const listing = await createOptedInListing(await createSession());
+  const seller = await createSession();
+  const listing = await createOptedInListing(seller);
   await placeBid(await createSession(), listing, 30_000_000);
   const session = await createSession({ role: 'dealer', partner_name: 'Autos de la Sabana' });
   await openScreen(page, { path: `/listings/${listing.id}`, session });
@@ -114,6 +115,9 @@ test("a dealer's Listing Detail, then offering again", async ({ page, capture })
   await selectSection(page, 'Vencidas');
   await getButton(page, 'Ofertar de nuevo').first().waitFor();
   await capture('dealer-firm-offers-repeat');
+
+  // It would otherwise head the Dealer tab of every other screenshot.
+  await callApi('DELETE', `/me/listings/${listing.id}`, { session: seller });
 });
 
 test('documents of a sold consignment', async ({ page, capture }) => {
