@@ -117,6 +117,6 @@ export const common = {
     contains_phone: 'Remove the phone number. Contacts are shared once there is a deal.',
     contains_email: 'Remove the email address. Contacts are shared once there is a deal.',
     contains_url: 'Remove the link. Contacts are shared once there is a deal.',
-    contains_plate: 'Remove the plate so that nobody can clone it.',
+    contains_plate: 'Remove the plate, or what looks like one, so that nobody can clone it.',
   },
 };

@@ -183,7 +183,7 @@ export const deals = {
     ask: 'Ask a question',
     askTitle: 'Ask the seller',
     textLabel: 'Your question',
-    textHint: 'Nobody will see your name. Leave out phone numbers, emails and links.',
+    textHint: 'Nobody will see your name. Leave out phone numbers, emails, links and plates.',
     suggestions: [
       'Can I have it inspected?',
       'Where is it registered?',

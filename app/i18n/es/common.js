@@ -117,6 +117,6 @@ export const common = {
     contains_phone: 'Quita el teléfono. Los datos se comparten cuando hay trato.',
     contains_email: 'Quita el correo. Los datos se comparten cuando hay trato.',
     contains_url: 'Quita el enlace. Los datos se comparten cuando hay trato.',
-    contains_plate: 'Quita la placa para que nadie pueda clonarla.',
+    contains_plate: 'Quita la placa, o lo que parezca una, para que nadie pueda clonarla.',
   },
 };

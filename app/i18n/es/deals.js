@@ -191,7 +191,7 @@ export const deals = {
     ask: 'Hacer una pregunta',
     askTitle: 'Pregúntale a quien vende',
     textLabel: 'Tu pregunta',
-    textHint: 'Nadie verá tu nombre. No escribas teléfonos, correos ni enlaces.',
+    textHint: 'Nadie verá tu nombre. No escribas teléfonos, correos, enlaces ni placas.',
     suggestions: [
       '¿Aceptas un peritaje?',
       '¿Dónde está matriculado?',

@@ -4,8 +4,8 @@ import re
 import unicodedata
 
 from trato.core.errors import InvalidFieldError
+from trato.marketplace.plate_mentions import SEPARATOR, has_plate_mention
 
-SEPARATOR = r"[\s.()_/-]{0,3}"
 # A mobile (3xx) or landline (60x) number of ten digits, with an optional country code.
 PHONE_PATTERN = re.compile(
     rf"(?<!\d)(?:57{SEPARATOR})?(?:3(?:{SEPARATOR}\d){{9}}|60(?:{SEPARATOR}\d){{8}})(?!\d)"
@@ -20,18 +20,41 @@ URL_PATTERN = re.compile(
 )
 
 
-def validate_public_text(*, field: str, text: str, plate: str) -> None:
-    """Raise 400 when `text` holds a phone number, an email address, a URL or `plate`."""
+def validate_seller_text(*, field: str, text: str, plate: str) -> None:
+    """Raise 400 when `text` holds contact data or `plate`, which its author must already know."""
     text = unicodedata.normalize("NFKC", text)
-    plate_pattern = rf"\b{SEPARATOR.join(plate)}\b"
+    _validate_no_contact(field, text)
+    if re.search(rf"\b{SEPARATOR.join(plate)}\b", text, re.IGNORECASE):
+        raise _create_error(field, "contains_plate")
+
+
+def validate_buyer_text(*, field: str, text: str, vehicle_type: str) -> None:
+    """Raise 400 when `text` holds contact data or any plate of `vehicle_type`.
+
+    Refusing only the listing's own plate would confirm a guess.
+    """
+    text = unicodedata.normalize("NFKC", text)
+    _validate_no_contact(field, text)
+    if has_plate_mention(_remove_grouped_numbers(text), vehicle_type=vehicle_type):
+        raise _create_error(field, "contains_plate")
+
+
+def _validate_no_contact(field: str, text: str) -> None:
     matches = {
-        "contains_phone": PHONE_PATTERN.search(GROUPED_NUMBER_PATTERN.sub("#", text)),
+        "contains_phone": PHONE_PATTERN.search(_remove_grouped_numbers(text)),
         "contains_email": EMAIL_PATTERN.search(text),
         "contains_url": URL_PATTERN.search(text),
-        "contains_plate": re.search(plate_pattern, text, re.IGNORECASE),
     }
     for code, match in matches.items():
         if match:
-            raise InvalidFieldError(
-                field=field, code=code, detail=f"{field} is public and must hold no contact data."
-            )
+            raise _create_error(field, code)
+
+
+def _remove_grouped_numbers(text: str) -> str:
+    return GROUPED_NUMBER_PATTERN.sub("#", text)
+
+
+def _create_error(field: str, code: str) -> InvalidFieldError:
+    return InvalidFieldError(
+        field=field, code=code, detail=f"{field} is public and must hold no contact data or plate."
+    )

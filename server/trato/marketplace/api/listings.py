@@ -36,6 +36,8 @@ class ListingCreateView(APIView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(serializers.ListingCreationSerializer, request)
+        # `plate_taken` tells as much as GET /plate-availability, so they share one limit.
+        enforce_rate_limit(scope="plate_check", subject=get_user(request).id)
         listing = services.create_listing(seller=get_user(request), **body)
         return render_own_listing(request, listing.id, status.HTTP_201_CREATED)
 
@@ -76,6 +78,7 @@ class OwnListingView(APIView):
     )
     def put(self, request: Request, listing_id: UUID) -> Response:
         body = parse_body(serializers.ListingUpdateSerializer, request)
+        enforce_rate_limit(scope="plate_check", subject=get_user(request).id)
         services.update_listing(seller=get_user(request), listing_id=listing_id, **body)
         return render_own_listing(request, listing_id)
 

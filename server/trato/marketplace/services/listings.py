@@ -15,7 +15,7 @@ from trato.marketplace.models import Listing
 from trato.marketplace.models.introduction import OPEN_INTRODUCTION_STATUSES
 from trato.marketplace.models.listing import LISTING_TRANSITIONS
 from trato.marketplace.plates import get_plate_vehicle_type
-from trato.marketplace.public_text import validate_public_text
+from trato.marketplace.public_text import validate_seller_text
 from trato.marketplace.selectors.dealer_offers import list_open_dealer_offers
 from trato.marketplace.selectors.own_listings import get_plate_availability
 from trato.marketplace.services.bids import list_open_bids
@@ -147,7 +147,7 @@ def _save_fields(listing: Listing, fields: dict[str, Any]) -> None:
             code="plate_type_mismatch",
             detail=f"plate must have the format of the model's type, {listing.vehicle_type}.",
         )
-    validate_public_text(field="description", text=listing.description, plate=listing.plate)
+    validate_seller_text(field="description", text=listing.description, plate=listing.plate)
     listing.save()
 
 

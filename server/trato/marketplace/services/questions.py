@@ -11,7 +11,7 @@ from trato.core.errors import ConflictError
 from trato.core.events import get_listing_topic, get_user_topic, publish_event
 from trato.marketplace.messages.questions import NEW_QUESTION, QUESTION_ANSWERED
 from trato.marketplace.models import Listing, Question
-from trato.marketplace.public_text import validate_public_text
+from trato.marketplace.public_text import validate_buyer_text, validate_seller_text
 from trato.marketplace.services.locking import lock_listing
 from trato.marketplace.services.targets import get_listing_target
 from trato.notifications.service import notify_users
@@ -28,7 +28,7 @@ def ask_question(*, author: User, listing_id: UUID, text: str) -> Question:
         raise NotFound
     if listing.status != Listing.Status.ACTIVE or listing.is_in_showroom:
         raise ConflictError(code="questions_closed", detail="The listing takes no questions.")
-    validate_public_text(field="text", text=text, plate=listing.plate)
+    validate_buyer_text(field="text", text=text, vehicle_type=listing.vehicle_type)
 
     question, is_created = listing.questions.get_or_create(author=author, text=text)
     if is_created:
@@ -47,7 +47,7 @@ def answer_question(*, seller: User, question_id: UUID, answer: str) -> Question
     question = get_object_or_404(listing.questions, id=question_id)
     if not listing.is_for_sale:
         raise ConflictError(code="questions_closed", detail="The listing is no longer for sale.")
-    validate_public_text(field="answer", text=answer, plate=listing.plate)
+    validate_seller_text(field="answer", text=answer, plate=listing.plate)
 
     if question.answered_at is None:
         question.answered_at = timezone.now()

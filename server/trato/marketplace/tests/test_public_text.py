@@ -1,7 +1,7 @@
 import pytest
 
 from trato.core.errors import InvalidFieldError
-from trato.marketplace.public_text import validate_public_text
+from trato.marketplace.public_text import validate_buyer_text, validate_seller_text
 
 
 @pytest.mark.parametrize(
@@ -20,7 +20,7 @@ from trato.marketplace.public_text import validate_public_text
 )
 def test_contact_data_is_refused(text, expected_code):
     with pytest.raises(InvalidFieldError) as error:
-        validate_public_text(field="description", text=text, plate="JKL427")
+        validate_seller_text(field="description", text=text, plate="JKL427")
 
     assert error.value.get_codes() == {"description": [expected_code]}
 
@@ -30,4 +30,48 @@ def test_contact_data_is_refused(text, expected_code):
     ["120.000 km", "$ 3.100.000.000", "XRE300", "Mazda 3 2018 120000 km", "Muy bueno.Me urge"],
 )
 def test_ordinary_text_passes(text):
-    assert validate_public_text(field="description", text=text, plate="JKL427") is None
+    assert validate_seller_text(field="description", text=text, plate="JKL427") is None
+
+
+@pytest.mark.usefixtures("starter_catalog")
+@pytest.mark.parametrize(
+    ("vehicle_type", "text"),
+    [
+        ("car", "¿Es el JKL427?"),
+        ("car", "placa jkl-427"),
+        ("car", "J K L 4 2 7"),
+        ("car", "JK L427"),
+        ("car", "ＪＫＬ４２７"),
+        ("car", "¿Es la CON 120?"),
+        ("car", "¿Es la con120?"),
+        ("car", "¿Es el KIA 427?"),
+        ("car", "¿Recibe una XRE300 por el JKL427?"),
+        ("motorcycle", "¿Es la JKL42D?"),
+        ("motorcycle", "jkl 42 d"),
+    ],
+)
+def test_buyer_text_with_any_plate_is_refused(vehicle_type, text):
+    with pytest.raises(InvalidFieldError) as error:
+        validate_buyer_text(field="text", text=text, vehicle_type=vehicle_type)
+
+    assert error.value.get_codes() == {"text": ["contains_plate"]}
+
+
+@pytest.mark.usefixtures("starter_catalog")
+@pytest.mark.parametrize("vehicle_type", ["car", "motorcycle"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "¿Recibe una XRE300?",
+        "¿Recibe una nkd 125 o una KTM 390?",
+        "¿Es el BMW 328 o la GLC 300?",
+        "¿Lo deja por 120? Doy 105 ya",
+        "¿Lo deja por 45M, o por 44 y el traspaso?",
+        "¿SIGUE CON 120.000 KM?",
+        "¿Va a 120 sin vibrar?",
+        "¿Rin 17 o 18?",
+        "Would you sell it for 110?",
+    ],
+)
+def test_ordinary_buyer_text_passes(vehicle_type, text):
+    assert validate_buyer_text(field="text", text=text, vehicle_type=vehicle_type) is None

@@ -102,6 +102,10 @@ def test_answer_passes_the_contact_filter(put_answer):
     assert get_error(put_answer("Llámame al 310 555 1234")) == (400, "contains_phone", "answer")
 
 
+def test_answer_with_the_listings_plate_is_rejected(put_answer):
+    assert get_error(put_answer("Es el JKL 427")) == (400, "contains_plate", "answer")
+
+
 def test_repeated_question_returns_the_first(listing, question, post_question):
     response = post_question(listing, question.text, question.author)
 
