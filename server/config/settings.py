@@ -7,6 +7,8 @@ import django_stubs_ext
 import environ
 import redis
 
+from trato.core.redis_connections import initialize_connection
+
 django_stubs_ext.monkeypatch()
 
 env = environ.Env()
@@ -146,8 +148,14 @@ CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            # One retry, so that the first event after a Redis restart replaces its dead connection.
-            "hosts": [{"address": REDIS_URL, "retry_on_error": [redis.ConnectionError]}],
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    # One retry, so that the first event after a restart replaces its connection.
+                    "retry_on_error": [redis.ConnectionError],
+                    "redis_connect_func": initialize_connection,
+                }
+            ],
             "prefix": REDIS_KEY_PREFIX,
         },
     }

@@ -1,12 +1,14 @@
 import pytest
 from channels.db import database_sync_to_async
+from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
 from trato.accounts.tests.factories import OperatorFactory, UserFactory
 from trato.accounts.tokens import create_token, find_session_token, revoke_session_token
-from trato.core.events import OPERATORS_TOPIC, publish_event
+from trato.core.events import OPERATORS_TOPIC, get_listing_topic, publish_event
 from trato.marketplace.tests.factories import ListingFactory, create_bid
+from trato.notifications.pacing import Pacer
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -33,6 +35,11 @@ async def send_hello(socket, *, token=None, listings=()):
     listing_ids = [str(listing.id) for listing in listings]
     await socket.send_json_to({"type": "hello", "token": token, "listing_ids": listing_ids})
     return await socket.receive_output(timeout=10)
+
+
+async def report_event_loss(listing):
+    topic = get_listing_topic(listing.id)
+    await get_channel_layer().group_send(topic, {"type": "handle.event_loss"})
 
 
 async def test_guest_gets_a_watched_listings_bid_with_no_identity(open_socket):
@@ -104,3 +111,17 @@ async def test_bad_frame_closes_the_socket(open_socket, frame):
     await socket.send_to(text_data=frame)
 
     assert (await socket.receive_output(timeout=10))["code"] == 4400
+
+
+async def test_socket_that_lost_an_event_waits_for_its_turn_to_close(open_socket, monkeypatch):
+    monkeypatch.setattr("trato.notifications.consumers._close_pacer", Pacer(rate_per_second=0.001))
+    listings = await run_sync(ListingFactory.create_batch, 2)
+    first_socket, second_socket = await open_socket(), await open_socket()
+    await send_hello(first_socket, listings=listings[:1])
+    await send_hello(second_socket, listings=listings)
+
+    await report_event_loss(listings[1])
+    await second_socket.receive_output(timeout=10)
+    await report_event_loss(listings[0])
+
+    assert await first_socket.receive_nothing(timeout=0.5)

@@ -1,4 +1,6 @@
+import asyncio
 import json
+from contextlib import ExitStack
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -8,6 +10,8 @@ from rest_framework import serializers
 from trato.accounts.models import User
 from trato.accounts.tokens import find_session_token, get_session_topic
 from trato.core import events
+from trato.core.redis_connections import listen_for_connections
+from trato.notifications.pacing import Pacer
 
 MAX_FRAME_LENGTH = 8192
 MAX_WATCHED_LISTING_COUNT = 100
@@ -15,6 +19,10 @@ MAX_WATCHED_LISTING_COUNT = 100
 BAD_MESSAGE_CLOSE_CODE = 4400
 TOKEN_REVOKED_CLOSE_CODE = 4401
 ACCOUNT_CHANGED_CLOSE_CODE = 4409
+EVENTS_LOST_CLOSE_CODE = 4503
+
+# Each closed socket reconnects and refetches its screen, so a process closes them gradually.
+_close_pacer = Pacer(rate_per_second=50)
 
 
 class ClientMessageSerializer(serializers.Serializer[Any]):
@@ -32,10 +40,18 @@ class LiveEventConsumer(AsyncWebsocketConsumer):
     `watch` carry the full list of listings that the device shows.
     """
 
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        # Channels skips `disconnect` when a handler raises, as one does during a Redis outage.
+        with ExitStack() as self.exit_stack:
+            await super().__call__(*args, **kwargs)
+
     async def connect(self) -> None:
         self.account_topics: set[str] = set()
         self.topics: set[str] = set()
+        self.close_task: asyncio.Task[None] | None = None
         await self.accept()
+        # The subscription already exists, so any later connection replaces a lost one.
+        self.exit_stack.enter_context(listen_for_connections(self.schedule_close))
 
     async def disconnect(self, code: int) -> None:
         await self.subscribe_to_topics(set())
@@ -65,6 +81,19 @@ class LiveEventConsumer(AsyncWebsocketConsumer):
             await self.close(ACCOUNT_CHANGED_CLOSE_CODE)
         else:
             await self.send(json.dumps(event))
+
+    async def handle_event_loss(self, message: dict[str, Any]) -> None:
+        self.schedule_close()
+
+    def schedule_close(self) -> None:
+        """Make the device catch up. Reconnecting also applies a lost sign-out or role change."""
+        if self.close_task is None:
+            self.close_task = asyncio.create_task(self.close_after(_close_pacer.reserve_delay()))
+            self.exit_stack.callback(self.close_task.cancel)
+
+    async def close_after(self, delay_seconds: float) -> None:
+        await asyncio.sleep(delay_seconds)
+        await self.close(EVENTS_LOST_CLOSE_CODE)
 
     async def subscribe_to_topics(self, topics: set[str]) -> None:
         for topic in topics - self.topics:
