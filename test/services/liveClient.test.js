@@ -70,6 +70,17 @@ test('a later connection is reported as a reconnection', () => {
   expect(onReady).toHaveBeenCalledWith({ isReconnection: true });
 });
 
+test('a socket that the server closes for lost events reconnects unprompted', () => {
+  const { sockets, onReady } = connectClient();
+  sockets[0].onmessage({ data: '{"type": "ready"}' });
+
+  sockets[0].onclose({ code: 4503 });
+  jest.advanceTimersByTime(500);
+  sockets[1].onmessage({ data: '{"type": "ready"}' });
+
+  expect(onReady).toHaveBeenLastCalledWith({ isReconnection: true });
+});
+
 test('a disconnected client does not reconnect', () => {
   const { client, sockets } = connectClient();
   sockets[0].onclose({ code: 1006 });
