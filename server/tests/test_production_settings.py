@@ -10,7 +10,13 @@ from dev.environment import DEFAULTS
 
 
 def run_deploy_check(*, missing_variable=None):
-    environment = {**DEFAULTS, "PATH": os.environ["PATH"], "SECRET_KEY": secrets.token_urlsafe(50)}
+    environment = {
+        **DEFAULTS,
+        "PATH": os.environ["PATH"],
+        "SECRET_KEY": secrets.token_urlsafe(50),
+        # The check must need no database.
+        "DATABASE_URL": "postgres://localhost:5432/trato_missing",
+    }
     environment.pop(missing_variable, None)
     return subprocess.run(
         [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"],

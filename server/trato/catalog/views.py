@@ -5,11 +5,13 @@ from rest_framework.generics import ListAPIView
 from rest_framework.permissions import AllowAny
 
 from trato.catalog import selectors, serializers
+from trato.catalog.models import City, Make, RegulatoryRate, VehicleModel
 from trato.core.pagination import SinglePagePagination
 from trato.core.requests import parse_query
 
 
 class PublicCatalogView(ListAPIView[Any]):
+    # Subclasses set `queryset`, or schema generation would query the database in `get_queryset`.
     authentication_classes = ()
     permission_classes = (AllowAny,)
     pagination_class = SinglePagePagination
@@ -18,6 +20,7 @@ class PublicCatalogView(ListAPIView[Any]):
 
 @extend_schema(parameters=[serializers.MakeQuerySerializer])
 class MakeListView(PublicCatalogView):
+    queryset = Make.objects.none()
     serializer_class = serializers.MakeSerializer
 
     def get_queryset(self) -> Any:
@@ -26,6 +29,7 @@ class MakeListView(PublicCatalogView):
 
 @extend_schema(parameters=[serializers.VehicleModelQuerySerializer])
 class VehicleModelListView(PublicCatalogView):
+    queryset = VehicleModel.objects.none()
     serializer_class = serializers.VehicleModelSerializer
 
     def get_queryset(self) -> Any:
@@ -37,6 +41,7 @@ class VehicleModelListView(PublicCatalogView):
 class CityListView(PublicCatalogView):
     """At most 50 cities, main ones first. With no match, each department's "other" entry."""
 
+    queryset = City.objects.none()
     serializer_class = serializers.CitySerializer
 
     def get_queryset(self) -> Any:
@@ -46,6 +51,7 @@ class CityListView(PublicCatalogView):
 class CurrentRateListView(PublicCatalogView):
     """The regulatory rates in force today."""
 
+    queryset = RegulatoryRate.objects.none()
     serializer_class = serializers.RegulatoryRateSerializer
 
     def get_queryset(self) -> Any:
