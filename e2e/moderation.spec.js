@@ -10,14 +10,18 @@ async function openAsOperator(browser, path) {
   return page;
 }
 
-async function decideReport(page, { actionLabel, reason, confirmLabel }) {
+async function submitDecision(page, { actionLabel, reason, confirmLabel }) {
   await getButton(page, actionLabel).click();
   await getInput(page, 'Motivo').fill(reason);
   await getButton(page, confirmLabel).click();
 }
 
 async function takeDownListing(page, reason) {
-  await decideReport(page, { actionLabel: 'Retirar', reason, confirmLabel: 'Retirar publicación' });
+  await submitDecision(page, {
+    actionLabel: 'Retirar',
+    reason,
+    confirmLabel: 'Retirar publicación',
+  });
   await expect(getText(page, 'Publicación retirada')).toBeVisible();
 }
 
@@ -93,7 +97,7 @@ test('a suspended seller cannot bid until the suspension is lifted', async ({ pa
   await openApp(page, { path: '/account', session: seller });
 
   const operatorPage = await openAsOperator(browser, `/operator/reports/${report.id}`);
-  await decideReport(operatorPage, {
+  await submitDecision(operatorPage, {
     actionLabel: 'Suspender a quien vende',
     reason: 'Pediste anticipos.',
     confirmLabel: 'Suspender cuenta',
@@ -107,4 +111,38 @@ test('a suspended seller cannot bid until the suspension is lifted', async ({ pa
   await getButton(operatorPage, 'Reactivar cuenta').click();
   await expect(getText(page, 'Tu cuenta está suspendida')).toBeHidden();
   expect((await placeBid(seller, otherListing, 30_000_000)).status).toBe('active');
+});
+
+test('an account search keeps the typed contact', async ({ page }) => {
+  const session = await createSession({ role: 'operator' });
+  await openApp(page, { path: '/operator/accounts', session });
+  await getInput(page, 'Correo o celular').fill('nadie@example.com');
+
+  await getButton(page, 'Buscar').click();
+
+  await expect(getText(page, 'No encontramos esa cuenta')).toBeVisible();
+  await expect(getInput(page, 'Correo o celular')).toHaveValue('nadie@example.com');
+});
+
+test('a bidder found by contact is suspended and reinstated', async ({ page }) => {
+  const bidder = await createSession({ full_name: 'Ramiro Peñaloza' });
+  const listing = await createListing(await createSession());
+  await placeBid(bidder, listing, 30_000_000);
+  const session = await createSession({ role: 'operator' });
+  await openApp(page, { path: '/operator/accounts', session });
+
+  await getInput(page, 'Correo o celular').fill(bidder.user.email);
+  await getButton(page, 'Buscar').click();
+  await submitDecision(page, {
+    actionLabel: 'Suspender',
+    reason: 'Ofertaste sin intención de comprar.',
+    confirmLabel: 'Suspender cuenta',
+  });
+  await expect(getText(page, 'Suspendida desde')).toBeVisible();
+  await expect(placeBid(bidder, listing, 31_000_000)).rejects.toThrow('account_suspended');
+
+  await getButton(page, 'Levantar suspensión de Ramiro Peñaloza').click();
+  await getButton(page, 'Reactivar cuenta').click();
+  await expect(getButton(page, 'Suspender')).toBeVisible();
+  expect((await placeBid(bidder, listing, 20_000_000)).status).toBe('active');
 });

@@ -2831,6 +2831,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /operator/account-lookup:
+    post:
+      operationId: operator_account_lookup_create
+      description: 'Find an account. It changes nothing: POST keeps the contact out
+        of URLs and logs.'
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountContactRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountLookup'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /operator/catalog/makes:
     get:
       operationId: operator_catalog_makes_list
@@ -4303,6 +4337,40 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
   /operator/suspensions/{user_id}:
+    put:
+      operationId: operator_suspensions_update
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionReasonRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        '503':
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
     delete:
       operationId: operator_suspensions_destroy
       parameters:
@@ -4569,6 +4637,104 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AccountActivity:
+      type: object
+      description: What a suspension would end.
+      properties:
+        listings:
+          type: integer
+        bids:
+          type: integer
+          description: Listings on which the account has an open bid.
+        introductions:
+          type: integer
+        questions:
+          type: integer
+          description: Unanswered.
+      required:
+      - bids
+      - introductions
+      - listings
+      - questions
+    AccountContactRequest:
+      type: object
+      properties:
+        contact:
+          type: string
+          minLength: 1
+          description: The email or phone that the account signs in with.
+          maxLength: 254
+      required:
+      - contact
+    AccountDetail:
+      type: object
+      description: An account as the operator sees it. With the ID number, RUNT shows
+        who owns a plate.
+      properties:
+        full_name:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+        id:
+          type: string
+          format: uuid
+        id_type:
+          type: string
+        id_number:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        suspended_at:
+          type: string
+          format: date-time
+          nullable: true
+        suspension_reason:
+          type: string
+        role:
+          enum:
+          - user
+          - dealer
+          - advisor
+          - operator
+          type: string
+          description: |-
+            * `user` - User
+            * `dealer` - Dealer
+            * `advisor` - Advisor
+            * `operator` - Operator
+          x-spec-enum-id: a0332e2ced791244
+        partner_name:
+          type: string
+          nullable: true
+        open_counts:
+          allOf:
+          - $ref: '#/components/schemas/AccountActivity'
+          readOnly: true
+      required:
+      - created_at
+      - email
+      - full_name
+      - id
+      - id_number
+      - id_type
+      - open_counts
+      - partner_name
+      - phone
+      - role
+      - suspended_at
+      - suspension_reason
+    AccountLookup:
+      type: object
+      properties:
+        account:
+          allOf:
+          - $ref: '#/components/schemas/AccountDetail'
+          nullable: true
+      required:
+      - account
     AdvisorApplication:
       type: object
       properties:

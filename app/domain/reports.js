@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { formatPhone } from './identity';
 import {
   createChoiceSchema,
   createMessage,
@@ -32,4 +33,9 @@ export const plateClaimSchema = z.object({ details: createTextSchema(MAX_DETAILS
 
 export function canTakeDownListing(listing) {
   return REMOVABLE_LISTING_STATUSES.includes(listing.status);
+}
+
+/** An account whose profile is incomplete has only its contact. */
+export function getAccountName(account) {
+  return account.full_name || account.email || formatPhone(account.phone);
 }

@@ -36,6 +36,10 @@ export function useSuspendedUsers() {
   });
 }
 
+export function useSuspendAccount() {
+  return useBlockingMutation(reports.suspendAccount, ['reports', 'listings']);
+}
+
 export function useLiftSuspension() {
   return useBlockingMutation(reports.liftSuspension, ['reports']);
 }

@@ -32,6 +32,15 @@ export function fetchSuspendedUsers() {
   return apiClient.get('/operator/suspensions');
 }
 
+/** @returns {Promise<Schemas['AccountLookup']>} */
+export function lookUpAccount(contact) {
+  return apiClient.post('/operator/account-lookup', { contact });
+}
+
+export function suspendAccount({ userId, reason }) {
+  return apiClient.put(`/operator/suspensions/${userId}`, { reason });
+}
+
 export function liftSuspension(userId) {
   return apiClient.delete(`/operator/suspensions/${userId}`);
 }

@@ -1,5 +1,11 @@
-import { createSummary } from '../../test/support/moderation';
-import { callApi, createListing, createSeededSession, createSession } from '../support/api';
+import { createAccountDetail, createSummary } from '../../test/support/moderation';
+import {
+  callApi,
+  createListing,
+  createSeededSession,
+  createSession,
+  placeBid,
+} from '../support/api';
 import { closeSheet, getButton, getInput, getText, openApp, selectSection } from '../support/app';
 import { findOperatorRow, findReport, makeUnique, reportListing } from '../support/moderation';
 import { answerRequests, expect, failRequests, stallRequests, test } from '../support/screenshots';
@@ -192,10 +198,91 @@ test('reports queue', async ({ page, capture }) => {
   await capture('moderation-review-dismiss');
 
   await answerRequests(page, '**/operator/reports?*', EMPTY_PAGE);
+  await answerRequests(page, '**/operator/suspensions', EMPTY_PAGE);
   await page.goto('/operator/reports');
   await getText(page, 'Nada por revisar').waitFor();
   await capture('moderation-reports-empty');
+  await selectSection(page, 'Suspendidos');
+  await getButton(page, 'Buscar una cuenta').waitFor();
+  await capture('moderation-reports-suspended-empty');
   await captureRequestStates({ page, capture }, 'moderation-reports', '**/operator/reports?*');
+});
+
+async function searchAccount(page, contact) {
+  await getInput(page, 'Correo o celular').fill(contact);
+  await getButton(page, 'Buscar').click();
+}
+
+test('account suspension', async ({ page, capture }) => {
+  const bidder = await createSession({ full_name: 'Ramiro Peñaloza' });
+  const seller = await createSession();
+  await placeBid(bidder, await createListing(seller), 30_000_000);
+  const bid = await placeBid(bidder, await createListing(seller), 30_000_000);
+  await callApi('POST', `/bids/${bid.id}/accept`, { session: seller });
+  await openApp(page, {
+    path: '/operator/accounts',
+    session: await createSeededSession('operator'),
+  });
+  await getText(page, 'Buscar una cuenta').waitFor();
+  await capture('moderation-accounts-idle');
+  await searchAccount(page, bidder.user.email);
+  await getButton(page, 'Suspender').waitFor();
+  await capture('moderation-accounts-found');
+  await getButton(page, 'Suspender').click();
+  await getButton(page, 'Ofertaste sin intención de comprar.').click();
+  await capture('moderation-accounts-suspend');
+  await getButton(page, 'Suspender cuenta').click();
+  await getText(page, 'Suspendida desde').waitFor();
+  await capture('moderation-accounts-suspended');
+  await getButton(page, 'Levantar suspensión de Ramiro Peñaloza').click();
+  await capture('moderation-accounts-lift');
+});
+
+test('account search', async ({ page, capture }) => {
+  const session = await createSeededSession('operator');
+  const urlPattern = '**/operator/account-lookup';
+  await openApp(page, { path: '/operator/accounts', session });
+  await searchAccount(page, 'Ramiro');
+  await page.getByRole('alert').waitFor();
+  await capture('moderation-accounts-invalid');
+  await searchAccount(page, 'nadie@example.com');
+  await getText(page, 'No encontramos esa cuenta').waitFor();
+  await capture('moderation-accounts-not-found');
+  await searchAccount(page, session.user.email);
+  await getText(page, 'No se puede suspender').waitFor();
+  await capture('moderation-accounts-operator');
+
+  await page.context().setOffline(true);
+  await searchAccount(page, 'oscar@example.com');
+  await getButton(page, 'Reintentar').waitFor();
+  await capture('moderation-accounts-offline');
+  await failRequests(page, urlPattern);
+  await page.context().setOffline(false);
+  await getButton(page, 'Reintentar').click();
+  await capture('moderation-accounts-error');
+  await stallRequests(page, urlPattern);
+  await getButton(page, 'Reintentar').click();
+  await capture('moderation-accounts-loading');
+
+  const account = createAccountDetail({ full_name: '', id_type: '', id_number: '', phone: '' });
+  await answerRequests(page, urlPattern, { account });
+  await searchAccount(page, 'Oscar@example.com');
+  await getText(page, 'Perfil sin completar').waitFor();
+  await capture('moderation-accounts-incomplete');
+});
+
+test('account of a dealer, in English', async ({ page, capture }) => {
+  const dealer = await createSession({
+    full_name: 'María de los Ángeles Santodomingo Villaquirán',
+    role: 'dealer',
+    partner_name: 'Comercializadora Automotriz del Eje Cafetero',
+  });
+  const session = await createSession({ role: 'operator' });
+  await openApp(page, { path: '/operator/accounts', session, language: 'en' });
+  await getInput(page, 'Email or phone').fill(dealer.user.email);
+  await getButton(page, 'Search').click();
+  await getButton(page, 'Suspend').waitFor();
+  await capture('moderation-accounts-english');
 });
 
 test('without access', async ({ page, capture }) => {

@@ -13,6 +13,15 @@ export function createAccount(fields = {}) {
   };
 }
 
+export function createAccountDetail(fields = {}) {
+  return createAccount({
+    role: 'user',
+    partner_name: null,
+    open_counts: { listings: 0, bids: 1, introductions: 0, questions: 1 },
+    ...fields,
+  });
+}
+
 export function createPartnerApplication(fields = {}) {
   return {
     id: 'application-1',

@@ -1,16 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../context/ToastContext';
-import { useLiftSuspension, useSuspendedUsers } from '../../hooks/reports';
-import { formatDate } from '../../i18n/dates';
+import { getAccountName } from '../../domain/reports';
+import { useSuspendedUsers } from '../../hooks/reports';
 import { ContactRow } from '../account/ContactRow';
-import { Button, Card, Notice } from '../base';
-import { ConfirmSheet, EmptyState, PagedList } from '../feedback';
+import { Card } from '../base';
+import { EmptyState, PagedList } from '../feedback';
+import { LiftSuspensionButton } from '../moderation/LiftSuspensionButton';
+import { SuspensionNotice } from '../moderation/SuspensionNotice';
 
 export function SuspensionList({ header }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useSuspendedUsers();
   return (
     <PagedList
@@ -23,6 +25,8 @@ export function SuspensionList({ header }) {
           tone="success"
           title={t('moderation.reports.empty.suspended.title')}
           message={t('moderation.reports.empty.suspended.message')}
+          actionLabel={t('moderation.accounts.introTitle')}
+          onAction={() => navigation.navigate('OperatorAccounts')}
         />
       }
     />
@@ -30,40 +34,11 @@ export function SuspensionList({ header }) {
 }
 
 function SuspensionCard({ account }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const lifting = useLiftSuspension();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  async function liftSuspension() {
-    await lifting.mutateAsync(account.id);
-    toast.showSuccess(t('moderation.suspension.lifted'));
-  }
-
   return (
     <Card>
-      <ContactRow contact={account} />
-      <Notice
-        tone="error"
-        title={t('moderation.suspension.since', { date: formatDate(account.suspended_at) })}
-        message={account.suspension_reason}
-      />
-      <Button
-        label={t('moderation.suspension.lift')}
-        aria-label={t('moderation.suspension.liftFor', { name: account.full_name })}
-        variant="secondary"
-        isCompact
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('moderation.suspension.liftTitle', { name: account.full_name })}
-          message={t('moderation.suspension.liftMessage')}
-          confirmLabel={t('moderation.suspension.confirmLift')}
-          onConfirm={liftSuspension}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      <ContactRow contact={{ ...account, full_name: getAccountName(account) }} />
+      <SuspensionNotice account={account} />
+      <LiftSuspensionButton account={account} variant="secondary" isCompact />
     </Card>
   );
 }

@@ -5,7 +5,11 @@ export const moderation = {
   ...partnerTexts,
   ...reportTexts,
   reason: 'Reason',
-  account: { suspended: 'Account suspended', since: 'On Trato since' },
+  account: {
+    suspended: 'Account suspended',
+    since: 'On Trato since',
+    incompleteProfile: 'Profile not completed',
+  },
 
   home: {
     total_zero: 'All caught up',
@@ -42,6 +46,7 @@ export const moderation = {
     },
     toolsTitle: 'Manage',
     tools: {
+      OperatorAccounts: { title: 'Accounts', subtitle: 'Find, suspend and reactivate' },
       OperatorShowroom: { title: 'Showroom', subtitle: 'Order, remove and close sales' },
       OperatorCatalog: { title: 'Catalog', subtitle: 'Makes and models' },
       OperatorPriceReferences: {

@@ -57,7 +57,7 @@ export const reportTexts = {
       },
       suspended: {
         title: 'No suspended accounts',
-        message: 'You can suspend a seller from a report.',
+        message: 'Suspend an account from a report, or find it by its email or phone.',
       },
     },
   },
@@ -110,7 +110,7 @@ export const reportTexts = {
       action: 'Suspend the seller',
       title: 'Suspend the account',
       message:
-        'Their listings, bids, introductions and credit application end. They cannot publish, bid or ask.',
+        'Their listings, bids, introductions, unanswered questions and credit application end. They cannot publish, bid or ask.',
       hint: 'The seller will read this reason. Do not name the reporter.',
       suggestions: ["You listed someone else's vehicle.", 'You asked for deposits.'],
       confirm: 'Suspend account',
@@ -118,8 +118,40 @@ export const reportTexts = {
     },
   },
 
+  accounts: {
+    title: 'Accounts',
+    contact: 'Email or phone',
+    search: 'Search',
+    introTitle: 'Find an account',
+    introMessage: 'Type the whole email or phone that the person signs in to Trato with.',
+    notFoundTitle: 'We found no such account',
+    notFoundMessage: 'Nobody signs in to Trato with that. Check it, or try their other contact.',
+    roles: {
+      user: 'Individual',
+      dealer: 'Dealer',
+      advisor: 'Credit advisor',
+      operator: 'Operator',
+    },
+    partner: 'Company',
+    activityTitle: 'In progress',
+    activity: {
+      listings: 'Listings',
+      bids: 'Vehicles they bid on',
+      introductions: 'Introductions',
+      questions: 'Unanswered questions',
+    },
+    suspend: 'Suspend',
+    suspendTitle: 'Suspend {{name}}',
+    reasonHint: 'They will read this. Do not say who complained.',
+    suggestions: ['You sent offensive messages.', 'You bid with no intention to buy.'],
+    introductionWarning_one:
+      'An introduction is open. It is cancelled, and we tell the other party.',
+    introductionWarning_other:
+      '{{count}} introductions are open. They are cancelled, and we tell the other parties.',
+  },
+
   suspension: {
-    since: 'Since {{date}}',
+    since: 'Suspended since {{date}}',
     lift: 'Lift suspension',
     liftFor: 'Lift suspension of {{name}}',
     liftTitle: 'Reactivate {{name}}?',

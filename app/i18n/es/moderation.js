@@ -5,7 +5,11 @@ export const moderation = {
   ...partnerTexts,
   ...reportTexts,
   reason: 'Motivo',
-  account: { suspended: 'Cuenta suspendida', since: 'En Trato desde' },
+  account: {
+    suspended: 'Cuenta suspendida',
+    since: 'En Trato desde',
+    incompleteProfile: 'Perfil sin completar',
+  },
 
   home: {
     total_zero: 'Todo al día',
@@ -42,6 +46,7 @@ export const moderation = {
     },
     toolsTitle: 'Administrar',
     tools: {
+      OperatorAccounts: { title: 'Cuentas', subtitle: 'Busca, suspende y reactiva' },
       OperatorShowroom: { title: 'Vitrina', subtitle: 'Ordena, retira y cierra ventas' },
       OperatorCatalog: { title: 'Catálogo', subtitle: 'Marcas y líneas' },
       OperatorPriceReferences: {

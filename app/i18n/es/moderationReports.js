@@ -58,7 +58,7 @@ export const reportTexts = {
       },
       suspended: {
         title: 'Sin cuentas suspendidas',
-        message: 'Puedes suspender a un vendedor desde un reporte.',
+        message: 'Suspende una cuenta desde un reporte, o búscala por su correo o celular.',
       },
     },
   },
@@ -111,7 +111,7 @@ export const reportTexts = {
       action: 'Suspender a quien vende',
       title: 'Suspender la cuenta',
       message:
-        'Terminan sus publicaciones, ofertas, tratos y su solicitud de crédito. No podrá publicar, ofertar ni preguntar.',
+        'Terminan sus publicaciones, ofertas, tratos, preguntas sin responder y su solicitud de crédito. No podrá publicar, ofertar ni preguntar.',
       hint: 'Quien vende leerá este motivo. No digas quién reportó.',
       suggestions: ['Publicaste un vehículo ajeno.', 'Pediste anticipos.'],
       confirm: 'Suspender cuenta',
@@ -119,8 +119,39 @@ export const reportTexts = {
     },
   },
 
+  accounts: {
+    title: 'Cuentas',
+    contact: 'Correo o celular',
+    search: 'Buscar',
+    introTitle: 'Buscar una cuenta',
+    introMessage: 'Escribe completo el correo o el celular con el que la persona entra a Trato.',
+    notFoundTitle: 'No encontramos esa cuenta',
+    notFoundMessage: 'Nadie entra a Trato con ese dato. Revísalo o prueba con su otro contacto.',
+    roles: {
+      user: 'Particular',
+      dealer: 'Concesionario',
+      advisor: 'Asesor de crédito',
+      operator: 'Operador',
+    },
+    partner: 'Empresa',
+    activityTitle: 'En curso',
+    activity: {
+      listings: 'Publicaciones',
+      bids: 'Vehículos por los que oferta',
+      introductions: 'Tratos',
+      questions: 'Preguntas sin responder',
+    },
+    suspend: 'Suspender',
+    suspendTitle: 'Suspender a {{name}}',
+    reasonHint: 'Leerá este motivo. No digas quién se quejó.',
+    suggestions: ['Enviaste mensajes ofensivos.', 'Ofertaste sin intención de comprar.'],
+    introductionWarning_one: 'Tiene un trato en curso. Se cancela y avisamos a la otra parte.',
+    introductionWarning_other:
+      'Tiene {{count}} tratos en curso. Se cancelan y avisamos a las otras partes.',
+  },
+
   suspension: {
-    since: 'Desde el {{date}}',
+    since: 'Suspendida desde el {{date}}',
     lift: 'Levantar suspensión',
     liftFor: 'Levantar suspensión de {{name}}',
     liftTitle: '¿Reactivar a {{name}}?',

@@ -1,3 +1,4 @@
+import { OperatorAccountsScreen } from '../../screens/operator/OperatorAccountsScreen';
 import { OperatorPartnerApplicationScreen } from '../../screens/operator/OperatorPartnerApplicationScreen';
 import { OperatorPartnerScreen } from '../../screens/operator/OperatorPartnerScreen';
 import { OperatorPartnersScreen } from '../../screens/operator/OperatorPartnersScreen';
@@ -33,6 +34,11 @@ export const moderationRoutes = [
     name: 'OperatorPartnerApplication',
     path: 'operator/partner-applications/:applicationId',
     getComponent: () => OperatorPartnerApplicationScreen,
+  },
+  {
+    name: 'OperatorAccounts',
+    path: 'operator/accounts',
+    getComponent: () => OperatorAccountsScreen,
   },
   { name: 'OperatorReports', path: 'operator/reports', getComponent: () => OperatorReportsScreen },
   {

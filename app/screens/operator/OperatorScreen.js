@@ -2,6 +2,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Percent from 'lucide-react-native/icons/percent';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationBell } from '../../components/account/NotificationBell';
@@ -13,6 +14,7 @@ import { SetupSteps } from '../../components/operatorHome/SetupSteps';
 import { useOperatorSummary } from '../../hooks/operatorSummary';
 
 const TOOL_ICONS = {
+  OperatorAccounts: UserSearch,
   OperatorShowroom: Sparkles,
   OperatorCatalog: CarFront,
   OperatorPriceReferences: ChartLine,

@@ -74,6 +74,10 @@ def build_staff_member(dataset, user):
     return {"contact": UserFactory().email}
 
 
+def build_account_lookup(dataset, user):
+    return {"contact": dataset.users["bidder"].email}
+
+
 def build_model(dataset, user):
     make_id = dataset.ids["make"]
     return {"name": "Versa", "first_year": 2012, "make_id": make_id, "vehicle_type": "car"}

@@ -153,5 +153,6 @@ def _create_operator_rows(users, listing):
         "partner_application": PartnerApplicationFactory().id,
         "partner": users["dealer"].partner_id,
         "staff_member": users["dealer"].id,
+        "bidder": users["bidder"].id,
         "suspended_user": users["suspended"].id,
     }

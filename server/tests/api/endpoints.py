@@ -188,7 +188,9 @@ OPERATOR_ROWS = [
     ("POST", "/reports/{report}/dismiss", REASON),
     ("POST", "/reports/{report}/take-down", REASON),
     ("POST", "/reports/{report}/suspend-seller", REASON),
+    ("POST", "/account-lookup", bodies.build_account_lookup),
     ("GET", "/suspensions"),
+    ("PUT", "/suspensions/{bidder}", REASON),
     ("DELETE", "/suspensions/{suspended_user}"),
 ]
 

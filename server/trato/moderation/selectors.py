@@ -8,7 +8,9 @@ from trato.accounts.models import Partner, User
 from trato.catalog.models import RegulatoryRate
 from trato.credit.selectors import count_undelivered_responses, list_active_lenders
 from trato.marketplace.models import Introduction, Listing
+from trato.marketplace.models.bid import OPEN_BID_STATUSES
 from trato.marketplace.models.introduction import OPEN_INTRODUCTION_STATUSES
+from trato.marketplace.models.listing import PLATE_RESERVING_STATUSES
 from trato.marketplace.selectors.consignments import count_pending_consignments
 from trato.marketplace.selectors.inquiries import count_pending_inquiries
 from trato.marketplace.selectors.public_listings import REFERENCE_PRICES
@@ -66,6 +68,19 @@ def list_suspended_users() -> QuerySet[User]:
     return User.objects.filter(suspended_at__isnull=False, deleted_at=None).order_by(
         "-suspended_at"
     )
+
+
+def count_open_activity(user: User) -> dict[str, int]:
+    open_bids = user.bids.filter(status__in=OPEN_BID_STATUSES)
+    open_introductions = Introduction.objects.filter(
+        Q(seller=user) | Q(buyer=user), status__in=OPEN_INTRODUCTION_STATUSES
+    )
+    return {
+        "listings": user.listings.filter(status__in=PLATE_RESERVING_STATUSES).count(),
+        "bids": open_bids.values("listing_id").distinct().count(),
+        "introductions": open_introductions.count(),
+        "questions": user.questions.filter(answered_at=None).count(),
+    }
 
 
 def count_pending_work() -> dict[str, int]:

@@ -1,4 +1,5 @@
 from trato.moderation.api import (
+    operator_accounts,
     operator_reports,
     partner_applications,
     partners,
@@ -7,6 +8,7 @@ from trato.moderation.api import (
 )
 
 urlpatterns = [
+    *operator_accounts.urlpatterns,
     *operator_reports.urlpatterns,
     *partner_applications.urlpatterns,
     *partners.urlpatterns,

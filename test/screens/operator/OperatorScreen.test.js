@@ -23,6 +23,7 @@ test.each([
   ['Consultas: 0', 'OperatorInquiries'],
   ['Tratos: 0', 'OperatorIntroductions'],
   ['Créditos: 0', 'OperatorLenderDeliveries'],
+  ['Cuentas', 'OperatorAccounts'],
   ['Vitrina', 'OperatorShowroom'],
   ['Catálogo', 'OperatorCatalog'],
   ['Precios de referencia', 'OperatorPriceReferences'],

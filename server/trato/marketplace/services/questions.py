@@ -44,7 +44,8 @@ def answer_question(*, seller: User, question_id: UUID, answer: str) -> Question
     lock_user(seller)
     question = get_object_or_404(Question, id=question_id)
     listing = lock_listing(question.listing_id, seller=seller)
-    question = get_object_or_404(listing.questions, id=question_id)
+    # Suspending or deleting the author deletes questions without the listing's lock.
+    question = get_object_or_404(listing.questions.select_for_update(), id=question_id)
     if not listing.is_for_sale:
         raise ConflictError(code="questions_closed", detail="The listing is no longer for sale.")
     validate_seller_text(field="answer", text=answer, plate=listing.plate)
@@ -57,6 +58,15 @@ def answer_question(*, seller: User, question_id: UUID, answer: str) -> Question
     question.save(update_fields=["answer", "answered_at"])
     _publish_question_change(question)
     return question
+
+
+def delete_unanswered_questions(*, author: User) -> None:
+    questions = author.questions.filter(answered_at=None)
+    seller_ids = questions.values_list("listing__seller_id", flat=True)
+    seller_topics = [get_user_topic(seller_id) for seller_id in seller_ids]
+    questions.delete()
+    publish_event(topics=seller_topics, resource="questions")
+    publish_event(topics=seller_topics, resource="my-listings")
 
 
 def _publish_question_change(question: Question) -> None:

@@ -4,14 +4,13 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.urls import path
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import serializers
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from trato.accounts.authentication import get_user
-from trato.accounts.models import User
 from trato.accounts.permissions import IsOperator
 from trato.core.requests import parse_body, parse_query
 from trato.core.serializers import ResponseSerializer
@@ -26,7 +25,6 @@ from trato.moderation.api.shared_serializers import (
 )
 from trato.moderation.models import Report
 from trato.moderation.services import report_decisions as services
-from trato.moderation.services.suspensions import lift_suspension
 
 
 class ReportQuerySerializer(serializers.Serializer[Any]):
@@ -134,30 +132,10 @@ class SellerSuspensionView(APIView):
         return render_report(request, report_id)
 
 
-class SuspensionListView(ListAPIView[User]):
-    permission_classes = (IsOperator,)
-    serializer_class = OperatorAccountSerializer
-    filter_backends = ()
-
-    def get_queryset(self) -> QuerySet[User]:
-        return selectors.list_suspended_users()
-
-
-class SuspensionView(APIView):
-    permission_classes = (IsOperator,)
-
-    @extend_schema(responses={204: None})
-    def delete(self, request: Request, user_id: UUID) -> Response:
-        lift_suspension(user_id=user_id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
-
-
 urlpatterns = [
     path("operator/reports", ReportListView.as_view()),
     path("operator/reports/<uuid:report_id>", ReportDetailView.as_view()),
     path("operator/reports/<uuid:report_id>/dismiss", DismissalView.as_view()),
     path("operator/reports/<uuid:report_id>/take-down", TakedownView.as_view()),
     path("operator/reports/<uuid:report_id>/suspend-seller", SellerSuspensionView.as_view()),
-    path("operator/suspensions", SuspensionListView.as_view()),
-    path("operator/suspensions/<uuid:user_id>", SuspensionView.as_view()),
 ]

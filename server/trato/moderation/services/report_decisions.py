@@ -20,6 +20,7 @@ from trato.marketplace.services.removal import take_down_locked_listing
 from trato.marketplace.services.targets import get_listing_target
 from trato.moderation.messages import reports as messages
 from trato.moderation.models import REPORT_TRANSITIONS, Report
+from trato.moderation.services.accounts import lock_account
 from trato.moderation.services.suspensions import suspend_user
 from trato.notifications.service import Target, notify_users
 
@@ -68,14 +69,35 @@ def suspend_reported_seller(*, operator: User, report_id: UUID, reason: str) -> 
     _resolve_reports(report, scope, Status.SELLER_SUSPENDED, operator, reason)
 
 
+@transaction.atomic
+def suspend_account(*, operator: User, user_id: UUID, reason: str) -> None:
+    """Like `suspend_reported_seller`, for an account that may have no listing and no report."""
+    user = lock_account(user_id)
+    if user.suspended_at is not None:
+        if user.suspension_reason != reason:
+            raise ConflictError(code="stale_status", detail="The account is already suspended.")
+        return
+    suspend_user(user_id=user_id, reason=reason)
+    open_reports = _lock_open_reports(Q(listing__seller_id=user_id))
+    _save_decision(open_reports, Status.SELLER_SUSPENDED, operator, reason)
+
+
 def _resolve_reports(
     decided_report: Report, scope: Q, status: str, operator: User, reason: str
 ) -> None:
     """Resolve the open reports in `scope`, or raise 409 if `decided_report` is not among them."""
-    reports = Report.objects.select_for_update(of=["self"]).filter(scope, status=Status.OPEN)
-    open_reports = list(reports.select_related("reporter", "listing").order_by("id"))
+    open_reports = _lock_open_reports(scope)
     if decided_report not in open_reports:
         raise ConflictError(code="stale_status", detail="The report is already resolved.")
+    _save_decision(open_reports, status, operator, reason)
+
+
+def _lock_open_reports(scope: Q) -> list[Report]:
+    reports = Report.objects.select_for_update(of=["self"]).filter(scope, status=Status.OPEN)
+    return list(reports.select_related("reporter", "listing").order_by("id"))
+
+
+def _save_decision(open_reports: list[Report], status: str, operator: User, reason: str) -> None:
     for report in open_reports:
         change_status(
             report,

@@ -7,6 +7,7 @@ from trato.accounts.models import User
 from trato.core.errors import ConflictError
 from trato.core.events import OPERATORS_TOPIC, publish_event
 from trato.credit.services.removal import cancel_open_application, release_advisor_responses
+from trato.marketplace.services.questions import delete_unanswered_questions
 from trato.marketplace.services.removal import remove_user_from_market
 from trato.moderation.messages import reports as messages
 from trato.moderation.services.accounts import lock_account, publish_account_change
@@ -22,6 +23,7 @@ def suspend_user(*, user_id: UUID, reason: str) -> None:
     user.suspension_reason = reason
     _save_suspension(user)
     remove_user_from_market(user, takedown_reason=reason)
+    delete_unanswered_questions(author=user)
     cancel_open_application(user=user)
     release_advisor_responses(advisor=user)
     notify_users([user], messages.ACCOUNT_SUSPENDED, Target("Account"), reason=reason)
