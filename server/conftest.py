@@ -5,11 +5,16 @@ from rest_framework.test import APIClient
 
 from dev.fakes import InMemoryNotificationService
 from tests.deployment import Deployment
+from tests.fuzzing import SEED
 from trato.accounts.tokens import create_token
 from trato.catalog.snapshot import clear_catalog_snapshot, get_catalog_snapshot
 from trato.catalog.starter.loader import load_starter_catalog
 
 pytest.register_assert_rewrite("tests.faults.invariants")
+
+
+def pytest_report_header():
+    return f"FUZZ_SEED={SEED}"
 
 
 @pytest.fixture(scope="session")

@@ -1,6 +1,5 @@
 """Schemathesis against openapi.yaml: no 5xx, and no status, type or field outside the schema."""
 
-import os
 import re
 from urllib.parse import parse_qsl, urlsplit
 
@@ -25,9 +24,9 @@ from tests.api.requests import (
     roll_back_changes,
     send_valid_request,
 )
+from tests.fuzzing import SEED, get_example_count
 
-SEED = int(os.environ.get("FUZZ_SEED", "0"))
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "8"))
+EXAMPLE_COUNT = get_example_count(default=8)
 CHECKS = [
     checks.not_a_server_error,
     checks.status_code_conformance,
@@ -110,6 +109,7 @@ def test_valid_request_gets_a_documented_response_as_every_role(endpoint, datase
         case.validate_response(convert_response(response), checks=CHECKS)
 
 
+@pytest.mark.fuzz
 @pytest.mark.usefixtures("_keep_connection_open")
 @pytest.mark.parametrize("endpoint", API_ENDPOINTS, ids=str)
 def test_generated_request_gets_a_documented_response(endpoint, dataset, operations):

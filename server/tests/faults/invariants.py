@@ -20,6 +20,12 @@ def assert_marketplace_invariants():
         _assert_introduction_invariants(listing)
         if listing.seller.deleted_at is not None:
             assert listing.status == "withdrawn"
+        if listing.seller.suspended_at is not None:
+            assert listing.status not in ("active", "paused", "offerAccepted")
+
+
+def _is_in_market(user):
+    return user.deleted_at is None and user.suspended_at is None
 
 
 def _filter_by_status(manager, *statuses):
@@ -40,7 +46,7 @@ def _assert_bid_invariants(listing):
     assert (listing.top_bid_amount, listing.bid_count) == (top_amount, len(open_bids))
     assert active_amounts == ([top_amount] if open_bids else [])
     assert _is_taking_offers(listing) or not open_bids
-    assert all(bid.bidder.deleted_at is None for bid in open_bids)
+    assert all(_is_in_market(bid.bidder) for bid in open_bids)
     assert current_counts == Counter(bidder_id for bidder_id, _ in bidder_numbers)
     assert sorted(number for _, number in bidder_numbers) == [*range(1, len(bidder_numbers) + 1)]
 
@@ -50,7 +56,7 @@ def _assert_dealer_offer_invariants(listing):
         assert _is_taking_offers(listing)
         assert listing.dealer_offers_enabled
         assert offer.partner.is_active
-        assert offer.author.deleted_at is None
+        assert _is_in_market(offer.author)
 
 
 def _assert_consignment_invariants(listing):
@@ -71,7 +77,7 @@ def _assert_introduction_invariants(listing):
     }
     for introduction in _filter_by_status(listing.introductions, "pending", "contacted"):
         assert listing.status == "offerAccepted"
-        assert introduction.buyer.deleted_at is None
+        assert _is_in_market(introduction.buyer)
     # Account deletion withdraws even a sold listing.
     if listing.seller.deleted_at is None:
         assert len(sales) == (1 if listing.status == "sold" else 0)

@@ -1,6 +1,5 @@
 """Seeded random sequences of API requests. Any request may be refused; none may be a 5xx."""
 
-import os
 from datetime import timedelta
 
 import pytest
@@ -12,6 +11,7 @@ from hypothesis.strategies import booleans, integers, sampled_from
 from rest_framework.test import APIClient
 
 from tests.faults.invariants import assert_marketplace_invariants
+from tests.fuzzing import SEED, get_example_count
 from trato.accounts.tests.factories import DealerFactory, OperatorFactory, UserFactory
 from trato.accounts.tokens import create_token
 from trato.marketplace.models import Bid, Consignment, DealerOffer, Introduction
@@ -20,11 +20,11 @@ from trato.marketplace.tests.dealer_factories import DealerOfferFactory, OptedIn
 from trato.marketplace.tests.factories import create_bid
 from trato.marketplace.tests.listing_requests import build_listing_body
 
-SEED = int(os.environ.get("FUZZ_SEED", "0"))
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "20"))
+EXAMPLE_COUNT = get_example_count(default=20)
 
 # An index into users or into rows, newest first. A stale row tests the services' rechecks.
 INDEXES = integers(0, 2)
+ROLES = sampled_from(["bidder", "dealer", "seller"])
 
 
 class MarketplaceMachine(RuleBasedStateMachine):
@@ -59,6 +59,14 @@ class MarketplaceMachine(RuleBasedStateMachine):
     def find_row(self, model, index):
         rows = list(model.objects.order_by("-created_at")[: index + 1])
         return rows[-1] if rows else None
+
+    def find_user(self, index, role):
+        users = {
+            "bidder": self.find_row(Bid, index).bidder,
+            "dealer": self.find_row(DealerOffer, index).author,
+            "seller": self.seller,
+        }
+        return users[role]
 
     @invariant()
     def assert_invariants(self):
@@ -146,14 +154,14 @@ class MarketplaceMachine(RuleBasedStateMachine):
             user = introduction.buyer if is_buyer else introduction.seller
             self.send_request(user, "post", f"/introductions/{introduction.id}/{action}")
 
-    @rule(index=INDEXES, role=sampled_from(["bidder", "dealer", "seller"]))
+    @rule(index=INDEXES, role=ROLES)
     def delete_account(self, index, role):
-        users = {
-            "bidder": self.find_row(Bid, index).bidder,
-            "dealer": self.find_row(DealerOffer, index).author,
-            "seller": self.seller,
-        }
-        self.send_request(users[role], "delete", "/me")
+        self.send_request(self.find_user(index, role), "delete", "/me")
+
+    @rule(index=INDEXES, role=ROLES, method=sampled_from(["put", "delete"]))
+    def set_suspension(self, index, role, method):
+        path = f"/operator/suspensions/{self.find_user(index, role).id}"
+        self.send_request(self.operator, method, path, {"reason": "Estafa."})
 
     @rule(has_task_run=booleans())
     def advance_four_days(self, has_task_run):
@@ -162,6 +170,7 @@ class MarketplaceMachine(RuleBasedStateMachine):
             expire_overdue_dealer_offers()
 
 
+@pytest.mark.fuzz
 @pytest.mark.django_db
 def test_any_sequence_of_requests_keeps_the_invariants(time_machine):
     time_machine.move_to("2027-01-11T15:00:00Z")
