@@ -33,6 +33,7 @@ class OperatorListView(ListAPIView[Any]):
 
 
 class MakeListView(OperatorListView):
+    queryset = Make.objects.none()
     serializer_class = OperatorMakeSerializer
     pagination_class = SinglePagePagination
 
