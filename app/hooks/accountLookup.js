@@ -7,7 +7,6 @@ function createLookupOptions(contact) {
   return queryOptions({
     queryKey: ['reports', 'account', contact],
     queryFn: () => lookUpAccount(contact),
-    staleTime: 0,
   });
 }
 
@@ -23,7 +22,7 @@ export function useAccountLookup() {
   async function searchAccount(nextContact) {
     setContact(nextContact);
     try {
-      await queryClient.fetchQuery(createLookupOptions(nextContact));
+      await queryClient.fetchQuery({ ...createLookupOptions(nextContact), staleTime: 0 });
     } catch (error) {
       if (error.code !== 'invalid_contact') return;
       setContact((latestContact) => (latestContact === nextContact ? null : latestContact));
