@@ -4,6 +4,7 @@ from functools import cached_property, partial
 from operator import attrgetter
 from typing import Any, ClassVar, TypeVar
 
+from django.core.exceptions import ObjectDoesNotExist
 from django.db.models import DateTimeField, Model
 from rest_framework import serializers
 
@@ -59,5 +60,13 @@ def _build_reader(field: AnyField) -> Callable[[Model], Any]:
 
 
 def _serialize_attribute(field: AnyField, instance: Model) -> Any:
-    attribute = field.get_attribute(instance)
-    return None if attribute is None else field.to_representation(attribute)
+    """Return None when `field.source` passes through a null or missing relation."""
+    value: Any = instance
+    for name in field.source_attrs:
+        try:
+            value = getattr(value, name)
+        except ObjectDoesNotExist:
+            return None
+        if value is None:
+            return None
+    return field.to_representation(value)

@@ -14,6 +14,7 @@ from trato.accounts.authentication import get_optional_user, get_user
 from trato.accounts.permissions import IsMember, IsMemberOrReadOnly
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.requests import parse_body
+from trato.core.serializers import ResponseSerializer
 from trato.marketplace.models import Question
 from trato.marketplace.selectors.questions import list_visible_questions
 from trato.marketplace.services.questions import answer_question, ask_question
@@ -27,7 +28,7 @@ class QuestionAnswerSerializer(serializers.Serializer[Any]):
     answer = serializers.CharField(max_length=500)
 
 
-class QuestionSerializer(serializers.ModelSerializer[Question]):
+class QuestionSerializer(ResponseSerializer[Question]):
     is_own = serializers.SerializerMethodField()
 
     class Meta:
