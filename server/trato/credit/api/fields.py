@@ -1,12 +1,13 @@
 """Limits and shapes that the applicant's and the advisor's APIs share."""
 
+from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
 from rest_framework import serializers
 
 from trato.accounts.models import Partner
-from trato.core.fields import MoneyField, StrictIntegerField
+from trato.core.fields import LocalDateTimeField, MoneyField, StrictIntegerField
 from trato.core.serializers import ResponseSerializer
 
 MAX_MESSAGE_LENGTH = 1000
@@ -43,8 +44,16 @@ class LenderSerializer(ResponseSerializer[Partner]):
         fields = ("id", "name")
 
 
+class ReplyTimeField(LocalDateTimeField):
+    """`reply_rows` holds a time as a UTC string, which DateTimeField would return as it is."""
+
+    def to_representation(self, value: datetime | str) -> Any:
+        time = datetime.fromisoformat(value) if isinstance(value, str) else value
+        return super().to_representation(time)
+
+
 class ApplicantReplySerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(read_only=True)
     question = serializers.CharField()
     text = serializers.CharField()
-    created_at = serializers.DateTimeField(read_only=True)
+    created_at = ReplyTimeField(read_only=True)

@@ -98,6 +98,14 @@ def test_applicant_reads_their_reply(applicant_client, question):
     assert (reply["question"], reply["text"]) == ("¿Cuánto llevas en tu empleo?", "Cuatro años.")
 
 
+def test_reply_time_is_in_bogota_time(applicant_client, question, time_machine):
+    time_machine.move_to("2026-06-01T12:00:00Z", tick=False)
+
+    (response,) = send_reply(applicant_client, question).json()["responses"]
+
+    assert response["replies"][0]["created_at"] == "2026-06-01T07:00:00-05:00"
+
+
 def test_advisor_reads_the_reply_with_its_question(applicant_client, advisor_client, question):
     send_reply(applicant_client, question)
 
