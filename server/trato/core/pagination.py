@@ -1,5 +1,6 @@
 import json
 from collections.abc import Sequence
+from datetime import UTC, datetime
 from typing import Any
 
 from django.core.exceptions import ValidationError
@@ -92,13 +93,20 @@ def parse_cursor(request: Request, model: type[Model], ordering: str) -> list[An
     try:
         values = json.loads(urlsafe_base64_decode(cursor))
         return [
-            field.to_python(str(value).replace("\0", ""))
-            for field, value in zip(key_fields, values, strict=True)
+            _parse_key_value(field, value) for field, value in zip(key_fields, values, strict=True)
         ]
     except (ValueError, TypeError, ValidationError):
         raise InvalidFieldError(
             field="cursor", code="invalid_cursor", detail="cursor is not from this list's `next`."
         ) from None
+
+
+def _parse_key_value(field: Any, raw_value: object) -> Any:
+    value = field.to_python(str(raw_value).replace("\0", ""))
+    # A cursor's times are in UTC. PostgreSQL fails on some other offsets, such as +23:00.
+    if isinstance(value, datetime) and value.tzinfo != UTC:
+        raise ValueError(f"raw_value={raw_value!r} is not in UTC.")
+    return value
 
 
 def _encode_cursor(row: Any, ordering: str) -> str:

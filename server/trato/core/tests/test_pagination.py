@@ -1,4 +1,8 @@
+import json
+from uuid import uuid4
+
 import pytest
+from django.utils.http import urlsafe_base64_encode
 from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
 from rest_framework.test import APIRequestFactory
@@ -34,3 +38,11 @@ def test_pages_hold_each_tied_row_once(ordering):
 def test_malformed_cursor_is_rejected(cursor):
     with pytest.raises(ValidationError, match="invalid_cursor"):
         list_paginated_ids(Listing.objects.order_by("year"), f"/rows?cursor={cursor}")
+
+
+def test_cursor_time_outside_utc_is_rejected():
+    key = ["2027-01-01T00:00:00+23:00", str(uuid4())]
+    cursor = urlsafe_base64_encode(json.dumps(key).encode())
+
+    with pytest.raises(ValidationError, match="invalid_cursor"):
+        list_paginated_ids(Listing.objects.order_by("published_at"), f"/rows?cursor={cursor}")
