@@ -125,7 +125,7 @@ class OwnListingSerializer(VehicleSummarySerializer):
 class OwnListingDetailSerializer(OwnListingSerializer):
     make_id = serializers.IntegerField()
     model_id = serializers.IntegerField()
-    city = CitySerializer()
+    city = CitySerializer(source="catalog_city")
     photos = PhotoSerializer(many=True)
 
     class Meta:

@@ -48,8 +48,13 @@ class Vehicle(models.Model):
         return get_vehicle_model(self.model_id)
 
     @property
+    def catalog_city(self) -> City:
+        """`city`, read with no query."""
+        return get_city(self.city_id)
+
+    @property
     def city_name(self) -> str:
-        return get_city(self.city_id).name
+        return self.catalog_city.name
 
 
 class LegalDeclaration(models.Model):

@@ -104,6 +104,13 @@ def test_list_takes_constant_query_count(seller, client, django_assert_num_queri
         assert len(get_rows(client)) == row_count
 
 
+def test_detail_takes_three_queries(seller, client, django_assert_num_queries):
+    listing = ListingFactory(seller=seller)
+
+    with django_assert_num_queries(3):
+        assert client.get(f"/me/listings/{listing.id}").status_code == 200
+
+
 def test_unlisted_plate_is_available(client):
     response = client.get("/plate-availability", {"plate": "abc 123"})
 
