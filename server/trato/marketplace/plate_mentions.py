@@ -8,10 +8,14 @@ from trato.catalog.models import VehicleModel, VehicleType
 # fmt: off
 # Words of up to three letters that precede a number in ordinary Spanish and English.
 COMMON_WORDS = frozenset({
-    "a", "al", "con", "da", "dan", "das", "de", "del", "doy", "e", "el", "en", "era", "es", "esa",
-    "ese", "fue", "hay", "iva", "km", "kms", "la", "las", "le", "lo", "los", "mas", "me", "mil",
-    "mis", "ni", "no", "o", "por", "que", "rin", "se", "ser", "si", "sin", "son", "su", "sus",
-    "te", "tu", "tus", "u", "un", "una", "uno", "va", "van", "y", "ya",
+    "a", "al", "aun", "con", "da", "dan", "das", "de", "del", "dia", "doy", "e", "el", "en", "era",
+    "es", "esa", "ese", "fue", "hay", "hoy", "iva", "km", "kms", "la", "las", "le", "lo", "los",
+    "mas", "max", "me", "mil", "min", "mis", "mod", "ni", "no", "o", "por", "que", "rin", "se",
+    "sea", "ser", "si", "sin", "son", "su", "sus", "te", "tu", "tus", "u", "un", "una", "uno",
+    "va", "van", "y", "ya",
+    # Streets and months.
+    "av", "cll", "cra", "kra",
+    "ene", "feb", "mar", "abr", "may", "jun", "jul", "ago", "sep", "oct", "nov", "dic",
     "and", "are", "at", "do", "for", "has", "i", "in", "is", "it", "of", "or", "pay", "the", "to",
     "was",
 })
@@ -23,14 +27,22 @@ SUFFIXES: dict[str, str] = {
     VehicleType.CAR: SEPARATOR.join(["[0-9]"] * 3),
     VehicleType.MOTORCYCLE: SEPARATOR.join(["[0-9]", "[0-9]", "[A-Z]"]),
 }
+# A number with its unit, or an engine size such as "1.6".
+QUANTITY_PATTERN = re.compile(
+    r"\b\d+\s?(?:%|(?:mil|millones|million|palos|kms?|cc|hp)\b)|(?<![\d.])\d\.\d(?![\d.])",
+    re.IGNORECASE,
+)
 NAME_PART_PATTERN = re.compile(r"[a-z]+|[0-9]+")
 
 
 def has_plate_mention(text: str, *, vehicle_type: str) -> bool:
     """Return whether `text` holds the plate format of `vehicle_type`.
 
-    Ordinary wording ("por 120") and the catalog's vehicle names ("XRE300") do not count.
+    Quantities ("120 millones"), ordinary wording ("por 120") and the catalog's vehicle names
+    ("XRE300") do not count.
     """
+    # Capitals mark a plate only in a text that also has lowercase letters.
+    text = QUANTITY_PATTERN.sub("#", text.lower() if text.isupper() else text)
     # The lookahead also finds a match that overlaps the previous one.
     pattern = rf"\b(?=({LETTERS}{SEPARATOR})({SUFFIXES[vehicle_type]})\b)"
     mentions = [
@@ -45,9 +57,10 @@ def has_plate_mention(text: str, *, vehicle_type: str) -> bool:
 
 
 def _is_ordinary_wording(prefix: str) -> bool:
-    """`prefix` "con " is a word. "CON " and "con" with no space start a plate."""
-    is_spaced = prefix[-1].isspace()
-    return is_spaced and not prefix.isupper() and set(prefix.lower().split()) <= COMMON_WORDS
+    """`prefix` "con " and "un C" start with a word. "CON ", "con" and "a b c " start a plate."""
+    words = prefix.lower().replace(".", " ").split()
+    starts_with_word = words[0] in COMMON_WORDS and " " in prefix
+    return starts_with_word and len(words) <= 2 and not prefix.isupper()
 
 
 def _is_vehicle_name(parts: set[str], make_vocabularies: list[set[str]]) -> bool:
