@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { Fragment } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MemberGate } from '../components/account/MemberGate';
@@ -37,7 +38,7 @@ export function RootNavigator({ SignInExtras, onReady }) {
             name={name}
             getComponent={getComponent}
             options={options}
-            layout={isPublic ? undefined : renderMemberLayout}
+            layout={isPublic ? renderPublicLayout : renderMemberLayout}
           />
         ))}
       </Stack.Navigator>
@@ -46,6 +47,21 @@ export function RootNavigator({ SignInExtras, onReady }) {
   );
 }
 
-function renderMemberLayout({ children }) {
-  return <MemberGate>{children}</MemberGate>;
+function renderPublicLayout({ route, children }) {
+  return <Fragment key={getRecordKey(route)}>{children}</Fragment>;
+}
+
+function renderMemberLayout({ route, children }) {
+  return <MemberGate key={getRecordKey(route)}>{children}</MemberGate>;
+}
+
+/**
+ * A link or an alert that opens the current screen only replaces its params. This key remounts the
+ * screen for another record, which must not inherit an open sheet or typed values.
+ */
+function getRecordKey({ params = {} }) {
+  return Object.keys(params)
+    .filter((name) => name.endsWith('Id'))
+    .map((name) => params[name])
+    .join();
 }
