@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '../context/SessionContext';
+import { calculateEffectiveAnnualRate } from '../domain/loan';
 import * as creditApi from '../services/credit';
 import { useApiMutation, usePagedQuery } from './api';
+import { useRegulatoryRates } from './regulatoryRates';
 
 // The outbox publishes no event when a retry succeeds.
 const DELIVERY_REFETCH_INTERVAL_MS = 30_000;
@@ -80,4 +82,11 @@ export function useLenderDeliveries() {
     fetchFirstPage: creditApi.fetchLenderDeliveries,
     refetchInterval: DELIVERY_REFETCH_INTERVAL_MS,
   });
+}
+
+/** Returns this month's usury cap (a percentage, E.A.) if `monthlyRate` exceeds it, or else null. */
+export function useExceededUsuryCap(monthlyRate) {
+  const usuryCap = useRegulatoryRates().data?.usuryCap;
+  const isAboveCap = usuryCap && calculateEffectiveAnnualRate(monthlyRate) > usuryCap.value;
+  return isAboveCap ? usuryCap.value : null;
 }

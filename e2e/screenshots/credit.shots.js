@@ -34,6 +34,7 @@ test('simulator', async ({ page, context, capture }) => {
   await getInput(page, 'Monto').fill('500.000.000');
   await getInput(page, 'Plazo').fill('84');
   await getInput(page, 'Tasa mensual').fill('5');
+  await expect(getText(page, 'Supera la usura')).toBeInViewport({ ratio: 1 });
   await capture('credit-simulator-above-usury-cap');
 
   await getInput(page, 'Monto').fill('500.000');

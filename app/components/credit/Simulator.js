@@ -5,17 +5,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useRequireMember } from '../../context/SignInContext';
 import { spacing } from '../../design-system/tokens';
 import { loanSchema } from '../../domain/credit';
-import { calculateEffectiveAnnualRate } from '../../domain/loan';
+import { calculateEffectiveAnnualRate, LOAN_LIMITS } from '../../domain/loan';
 import { formatPesos } from '../../domain/money';
 import { formatPercent } from '../../domain/numbers';
-import { useLenders } from '../../hooks/credit';
 import { Button, Caption, Card, Notice, Row } from '../base';
 import { LoanSummary } from './LoanSummary';
 import { SliderField } from './SliderField';
-import { UsuryNotice } from './UsuryNotice';
 
 // Finer steps where most loans fall, so that a motorcycle is as easy to reach as a pickup.
 const AMOUNT_STOPS = [...range(1, 20, 0.5), ...range(20, 100), ...range(100, 501, 10)].map(
@@ -24,17 +21,16 @@ const AMOUNT_STOPS = [...range(1, 20, 0.5), ...range(20, 100), ...range(100, 501
 const TERM_STOPS = range(12, 85, 6);
 const RATE_STOPS = range(0, 501, 5).map((basisPoints) => basisPoints / 100);
 
+/** Only its children watch the form, so a slider's move renders that field and the results. */
 export function Simulator({ form, vehiclePrice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control } = form;
-  const loan = loanSchema.safeParse(useWatch({ control })).data;
-
   const openSchedule = form.submitWith((values) => navigation.navigate('PaymentSchedule', values));
 
   return (
     <>
-      <LoanSummary loan={loan} />
+      <WatchedLoanSummary control={control} />
       <Card style={styles.inputs}>
         <SliderField
           control={control}
@@ -42,7 +38,7 @@ export function Simulator({ form, vehiclePrice }) {
           label={t('credit.amount')}
           stops={AMOUNT_STOPS}
           format={formatPesos}
-          inputWidth={152}
+          widestText={formatPesos(LOAN_LIMITS.amount.max)}
         />
         <SliderField
           control={control}
@@ -50,7 +46,7 @@ export function Simulator({ form, vehiclePrice }) {
           label={t('credit.term')}
           stops={TERM_STOPS}
           suffix={t('credit.monthsUnit')}
-          inputWidth={116}
+          widestText={`${LOAN_LIMITS.termMonths.max} ${t('credit.monthsUnit')}`}
         />
         <SliderField
           control={control}
@@ -59,15 +55,10 @@ export function Simulator({ form, vehiclePrice }) {
           stops={RATE_STOPS}
           suffix="%"
           isDecimal
-          inputWidth={88}
+          widestText={formatPercent(LOAN_LIMITS.monthlyRate.max, 2)}
         />
         <Row gap="sm">
-          <Caption flex={1}>
-            {loan &&
-              t('credit.simulator.annualRate', {
-                rate: formatPercent(calculateEffectiveAnnualRate(loan.monthlyRate), 2),
-              })}
-          </Caption>
+          <AnnualRate control={control} />
           <Button
             variant="link"
             isCompact
@@ -76,43 +67,46 @@ export function Simulator({ form, vehiclePrice }) {
           />
         </Row>
       </Card>
-      {loan && <UsuryNotice monthlyRate={loan.monthlyRate} />}
-      {vehiclePrice !== null && loan && (
-        <Notice
-          icon={CarFront}
-          message={t('credit.simulator.vehicle', {
-            price: formatPesos(vehiclePrice),
-            downPayment: formatPesos(Math.max(0, vehiclePrice - loan.amount)),
-          })}
-        />
-      )}
+      {vehiclePrice !== null && <DownPaymentNotice control={control} vehiclePrice={vehiclePrice} />}
     </>
   );
 }
 
-export function SimulatorFooter({ form, vehiclePrice }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requireMember = useRequireMember();
-  const lenderCount = useLenders().data?.length;
-  const openApplicationForm = form.submitWith(({ amount, termMonths }) =>
-    requireMember(() =>
-      navigation.navigate('CreditApplicationForm', { amount, termMonths, vehiclePrice }),
-    ),
-  );
+/** Returns the form's loan, or undefined while a value is invalid. */
+function useWatchedLoan(control) {
+  return loanSchema.safeParse(useWatch({ control })).data;
+}
 
+function WatchedLoanSummary({ control }) {
+  return <LoanSummary loan={useWatchedLoan(control)} />;
+}
+
+function AnnualRate({ control }) {
+  const { t } = useTranslation();
+  const typedRate = useWatch({ control, name: 'monthlyRate' });
+  const { success: isValid } = loanSchema.shape.monthlyRate.safeParse(typedRate);
   return (
-    <>
-      <Button
-        label={
-          lenderCount
-            ? t('credit.simulator.applyTo', { count: lenderCount })
-            : t('credit.simulator.apply')
-        }
-        onPress={openApplicationForm}
-      />
-      <Caption align="center">{t('credit.simulator.disclaimer')}</Caption>
-    </>
+    <Caption flex={1}>
+      {isValid &&
+        t('credit.simulator.annualRate', {
+          rate: formatPercent(calculateEffectiveAnnualRate(typedRate), 2),
+        })}
+    </Caption>
+  );
+}
+
+function DownPaymentNotice({ control, vehiclePrice }) {
+  const { t } = useTranslation();
+  const loan = useWatchedLoan(control);
+  if (!loan) return null;
+  return (
+    <Notice
+      icon={CarFront}
+      message={t('credit.simulator.vehicle', {
+        price: formatPesos(vehiclePrice),
+        downPayment: formatPesos(Math.max(0, vehiclePrice - loan.amount)),
+      })}
+    />
   );
 }
 

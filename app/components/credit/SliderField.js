@@ -1,17 +1,26 @@
 import Slider from '@react-native-community/slider';
 import sortedIndex from 'lodash/sortedIndex';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, MAX_FONT_SCALE, sizes, spacing } from '../../design-system/tokens';
+import { colors, fonts, sizes, spacing } from '../../design-system/tokens';
 import { Column, Row, Text } from '../base';
 import { Field, NumberInput } from '../forms';
 
-/** A number that is typed freely, or slid along the ascending `stops`. */
-export function SliderField({ control, name, label, stops, inputWidth, ...inputProps }) {
+/**
+ * A number that is typed freely, or slid along the ascending `stops`.
+ * An invisible `widestText` sizes the input, so that it fits its value at any font scale.
+ */
+export function SliderField({ control, name, label, stops, widestText, ...inputProps }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const width = inputWidth * Math.min(fontScale, MAX_FONT_SCALE);
+  const sliderLabel = t('credit.simulator.adjust', { label });
+  // Created outside the field's render function, which runs at each move of the slider.
+  const labelText = <Text variant="bodyMedium">{label}</Text>;
+  const inputSizer = (
+    <Text aria-hidden variant="bodyStrong" style={styles.inputSizer}>
+      {widestText}
+    </Text>
+  );
 
   return (
     <Field control={control} name={name}>
@@ -20,21 +29,22 @@ export function SliderField({ control, name, label, stops, inputWidth, ...inputP
         const position = Math.min(sortedIndex(stops, field.value || 0) + 1, stops.length);
         return (
           <Column>
-            <Row>
-              <Text variant="bodyMedium" flex={1}>
-                {label}
-              </Text>
-              <NumberInput
-                aria-label={label}
-                selectTextOnFocus
-                style={[styles.frame, { width }]}
-                inputStyle={styles.input}
-                {...field}
-                {...inputProps}
-              />
+            <Row gap="xs" justify="space-between" wrap>
+              {labelText}
+              <View>
+                {inputSizer}
+                <NumberInput
+                  aria-label={label}
+                  selectTextOnFocus
+                  style={[StyleSheet.absoluteFill, styles.frame]}
+                  inputStyle={styles.input}
+                  {...field}
+                  {...inputProps}
+                />
+              </View>
             </Row>
             <Slider
-              accessibilityLabel={t('credit.simulator.adjust', { label })}
+              accessibilityLabel={sliderLabel}
               aria-valuenow={position}
               aria-valuetext={String(stops[position - 1])}
               minimumValue={1}
@@ -56,6 +66,12 @@ export function SliderField({ control, name, label, stops, inputWidth, ...inputP
 }
 
 const styles = StyleSheet.create({
+  inputSizer: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    opacity: 0,
+  },
   frame: { minHeight: sizes.touchTarget, gap: spacing.xs, paddingHorizontal: spacing.md },
   input: { fontFamily: fonts.semibold, textAlign: 'right' },
   slider: { height: 40, marginBottom: -spacing.sm },

@@ -1,23 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../design-system/tokens';
+import { MAX_FONT_SCALE, spacing } from '../../design-system/tokens';
 import { useRefreshControl } from '../../hooks/refreshControl';
 import { ScrollToViewContext, useScrollToView } from '../../hooks/scrollToView';
 
-// Keeps a focused input and its error clear of the sticky footer.
+// Keeps a focused input and its error clear of the sticky footer, at a font scale of 1.
 const KEYBOARD_CLEARANCE = 120;
 
 export function ScreenScrollView({ gap, onRefresh, children }) {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const { scrollViewRef, contentRef, scrollToView } = useScrollToView();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_CLEARANCE * clamp(fontScale, 1, MAX_FONT_SCALE)}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.container}

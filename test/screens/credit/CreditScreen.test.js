@@ -46,6 +46,32 @@ describe('simulator', () => {
     expect(await screen.findByDisplayValue('84')).toBeOnTheScreen();
   });
 
+  test("a slider's move renders its own field only", async () => {
+    await renderScreen(CreditScreen);
+    const termSliderProps = screen.getByLabelText('Ajustar: Plazo').props;
+
+    fireEvent(screen.getByLabelText('Ajustar: Monto'), 'valueChange', 1);
+
+    await screen.findByDisplayValue('$ 1.000.000');
+    expect(screen.getByLabelText('Ajustar: Plazo').props).toBe(termSliderProps);
+  });
+
+  test('the annual rate follows the monthly rate', async () => {
+    await renderScreen(CreditScreen);
+
+    fireEvent.changeText(screen.getByLabelText('Tasa mensual'), '2');
+
+    expect(await screen.findByText('Equivale a 26,82 % E.A.')).toBeOnTheScreen();
+  });
+
+  test("a listing's down payment follows the amount", async () => {
+    await renderScreen(CreditScreen, { params: { vehiclePrice: 74_500_000 } });
+
+    fireEvent.changeText(screen.getByLabelText('Monto'), '$ 70.000.000');
+
+    expect(await screen.findByText(/cuota inicial sería de \$ 4\.500\.000/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['Monto', '999.999', 'Debe estar entre $ 1.000.000 y $ 500.000.000.'],
     ['Plazo', '85', 'Debe estar entre 12 y 84.'],
@@ -65,10 +91,10 @@ describe('simulator', () => {
     await renderScreen(CreditScreen);
 
     fireEvent.changeText(screen.getByLabelText('Tasa mensual'), '1,92');
-    await screen.findByText(/supera la de usura/);
+    await screen.findByText(/Supera la usura/);
     fireEvent.changeText(screen.getByLabelText('Tasa mensual'), '1,91');
 
-    await waitFor(() => expect(screen.queryByText(/supera la de usura/)).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText(/Supera la usura/)).not.toBeOnTheScreen());
   });
 
   test("carries a listing's loan to the application form", async () => {
