@@ -12,13 +12,18 @@ const LARGE_PACKAGE_ROOTS = [
 ].map((name) => ({ name, message: 'Import a subpath: the root adds the whole package.' }));
 
 const DEVELOPMENT_IMPORTS = { regex: '^[./]+/dev/', message: 'Production code cannot use dev/.' };
+const RESOLVER_IMPORTS = {
+  regex: '^@hookform/resolvers/',
+  message: 'Use createSchemaResolver: this subpath bundles react-hook-form a second time.',
+};
 const SERVICE_IMPORTS = {
   regex: '/services/(?!apiClient$)',
   message: 'Screens and components reach services through hooks.',
 };
 
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { paths: LARGE_PACKAGE_ROOTS, patterns }] };
+  const options = { paths: LARGE_PACKAGE_ROOTS, patterns: [RESOLVER_IMPORTS, ...patterns] };
+  return { 'no-restricted-imports': ['error', options] };
 }
 
 module.exports = defineConfig([

@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo } from 'react';
 import { get, useForm } from 'react-hook-form';
 
 import { useToast } from '../context/ToastContext';
+import { createSchemaResolver } from '../domain/schemaResolver';
 import { createMessage } from '../domain/schemas';
 import { getErrorText } from '../i18n/errorText';
 
@@ -16,7 +16,7 @@ const DRAFT_SAVE_DELAY_MS = 300;
  */
 export function useValidatedForm({ schema, ...options }) {
   const toast = useToast();
-  const form = useForm({ resolver: standardSchemaResolver(schema), ...options });
+  const form = useForm({ resolver: createSchemaResolver(schema), ...options });
 
   function showError(error) {
     const fieldErrors = (error.errors ?? [])
