@@ -1,4 +1,4 @@
-import { loadAsync as loadFonts } from 'expo-font';
+import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -16,18 +16,24 @@ SplashScreen.preventAutoHideAsync();
  * `SignInExtras`, if given, is rendered at the end of the sign-in sheet.
  */
 export function TratoApp({ serverUrl, device, SignInExtras }) {
-  const [isReady, setIsReady] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [isLanguageReady, setIsLanguageReady] = useState(false);
 
   useEffect(() => {
     setServerUrl(serverUrl);
-    Promise.allSettled([loadFonts(fontAssets), restoreLanguage()]).then(() => setIsReady(true));
+    Promise.allSettled([restoreLanguage()]).then(() => setIsLanguageReady(true));
   }, [serverUrl]);
 
-  if (!isReady) return null;
+  // The session sends the current language to the server, so it starts after the restore.
+  if (!isLanguageReady) return null;
   return (
     <AppProviders device={device}>
       <StatusBar style="dark" />
-      <RootNavigator SignInExtras={SignInExtras} onReady={SplashScreen.hide} />
+      <RootNavigator
+        areFontsReady={areFontsLoaded || fontError !== null}
+        SignInExtras={SignInExtras}
+        onReady={SplashScreen.hide}
+      />
     </AppProviders>
   );
 }

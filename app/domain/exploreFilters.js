@@ -1,7 +1,3 @@
-import { z } from 'zod/v3';
-
-import { createMessage, createMoneySchema, createNumberSchema } from './schemas';
-
 export const DEFAULT_ORDERING = '-published_at';
 export const ORDERINGS = [DEFAULT_ORDERING, 'asking_price', '-asking_price', '-year', 'year', 'km'];
 
@@ -23,32 +19,6 @@ const FILTER_GROUPS = {
   year: ['year_min', 'year_max'],
   price: ['price_min', 'price_max'],
 };
-
-const yearSchema = createNumberSchema({ min: 1970, max: 2100, format: String }).nullable();
-const priceSchema = createMoneySchema({ min: 0 }).nullable();
-
-function isAscending(min, max) {
-  return min === null || max === null || min <= max;
-}
-
-export const filtersSchema = z
-  .object({
-    make: z.any(),
-    model: z.any(),
-    city: z.any(),
-    year_min: yearSchema,
-    year_max: yearSchema,
-    price_min: priceSchema,
-    price_max: priceSchema,
-  })
-  .refine((filters) => isAscending(filters.year_min, filters.year_max), {
-    path: ['year_max'],
-    message: createMessage('explore.filters.reversedRange'),
-  })
-  .refine((filters) => isAscending(filters.price_min, filters.price_max), {
-    path: ['price_max'],
-    message: createMessage('explore.filters.reversedRange'),
-  });
 
 export function listActiveFilterGroups(filters) {
   return Object.keys(FILTER_GROUPS).filter((group) =>

@@ -7,15 +7,20 @@ function flattenPages({ pages }) {
   return pages.flatMap((page) => page.results);
 }
 
-/** A query over a `{ next, results }` list, whose `data` is the rows of every loaded page. */
-export function usePagedQuery({ fetchFirstPage, ...options }) {
-  return useInfiniteQuery({
+/** Returns the infinite query's options for a `usePagedQuery` or its prefetch. */
+export function createPagedQueryOptions({ fetchFirstPage, ...options }) {
+  return {
     queryFn: ({ pageParam }) => (pageParam ? fetchPage(pageParam) : fetchFirstPage()),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: flattenPages,
     ...options,
-  });
+  };
+}
+
+/** A query over a `{ next, results }` list, whose `data` is the rows of every loaded page. */
+export function usePagedQuery(options) {
+  return useInfiniteQuery(createPagedQueryOptions(options));
 }
 
 /** A mutation that refetches the `resources` (query key roots) after it succeeds or is refused. */

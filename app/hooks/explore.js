@@ -1,18 +1,32 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useLiveListings } from '../context/LiveContext';
 import { fetchListingDetail, fetchListings } from '../services/explore';
-import { usePagedQuery } from './api';
+import { createPagedQueryOptions, usePagedQuery } from './api';
 
 const LIVE_BLOCK_SIZE = 20;
 
-export function useExploreListings(params) {
-  return usePagedQuery({
+function createExploreQuery(params) {
+  return {
     queryKey: ['listings', 'explore', params],
     fetchFirstPage: () => fetchListings(params),
     meta: { persist: true, isPinned: Object.keys(params).length === 0 },
-  });
+  };
+}
+
+export function useExploreListings(params) {
+  return usePagedQuery(createExploreQuery(params));
+}
+
+/** Requests the unfiltered Explore list once the stored cache is restored. */
+export function usePrefetchExplore() {
+  const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
+  useEffect(() => {
+    if (isRestoring) return;
+    queryClient.prefetchInfiniteQuery(createPagedQueryOptions(createExploreQuery({})));
+  }, [isRestoring, queryClient]);
 }
 
 export function useListingDetail(listingId) {

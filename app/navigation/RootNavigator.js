@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MemberGate } from '../components/account/MemberGate';
 import { NotificationAlerts } from '../components/account/NotificationAlerts';
 import { useSession } from '../context/SessionContext';
+import { usePrefetchExplore } from '../hooks/explore';
 import { useStoredValue } from '../hooks/storedValue';
 import { WELCOME_SEEN_KEY, WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { linking } from './linking';
@@ -14,11 +15,13 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
 
-export function RootNavigator({ SignInExtras, onReady }) {
+export function RootNavigator({ areFontsReady, SignInExtras, onReady }) {
   const { user } = useSession();
   const welcomeSeen = useStoredValue(WELCOME_SEEN_KEY);
   const isMotionReduced = useReducedMotion();
-  if (welcomeSeen.isLoading) return null;
+  // The first request is in flight while the fonts load and the navigators mount.
+  usePrefetchExplore();
+  if (!areFontsReady || welcomeSeen.isLoading) return null;
 
   return (
     <NavigationShell linking={linking} onReady={onReady} SignInExtras={SignInExtras}>

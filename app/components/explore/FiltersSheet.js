@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EMPTY_FILTERS, filtersSchema } from '../../domain/exploreFilters';
+import { EMPTY_FILTERS } from '../../domain/exploreFilters';
+import { filtersSchema } from '../../domain/exploreFiltersSchema';
 import { useValidatedForm } from '../../hooks/forms';
 import { Button, Row } from '../base';
 import { CityField, MakeField, ModelField } from '../catalog/CatalogFields';
