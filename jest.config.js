@@ -8,6 +8,7 @@ const TRANSPILED_PACKAGES = [
   '@gorhom',
   'lucide-react-native',
   '@hookform',
+  '@shopify/flash-list',
 ];
 
 function createProject(platform, testMatch) {

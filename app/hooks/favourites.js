@@ -13,12 +13,15 @@ export function useFavourites() {
   });
 }
 
-/** Returns `setIsFavourite(boolean)`, which updates every cached copy before the server answers. */
-export function useSetFavourite(listingId) {
+/**
+ * Returns `setFavourite({ listingId, isFavourite })`, which updates every cached copy before the
+ * server answers. `listingId` belongs to the call, since a recycled card changes its listing.
+ */
+export function useSetFavourite() {
   const queryClient = useQueryClient();
   const toast = useToast();
 
-  function patchListing(isFavourite) {
+  function patchListing({ listingId, isFavourite }) {
     for (const resource of ['listings', 'favourites']) {
       const changes = { is_favourite: isFavourite };
       patchCachedRow(queryClient, { resource, id: listingId, changes });
@@ -26,15 +29,15 @@ export function useSetFavourite(listingId) {
   }
 
   return useMutation({
-    // Quick taps on one heart reach the server in order.
-    scope: { id: `favourite-${listingId}` },
-    mutationFn: (isFavourite) => setFavourite({ listingId, isFavourite }),
+    // Quick taps reach the server in order.
+    scope: { id: 'favourites' },
+    mutationFn: (variables) => setFavourite(variables),
     onMutate: patchListing,
     onSuccess: () => {
       queryClient.invalidateQueries({ queryKey: ['favourites'] });
     },
-    onError: (error, isFavourite) => {
-      patchListing(!isFavourite);
+    onError: (error, { listingId, isFavourite }) => {
+      patchListing({ listingId, isFavourite: !isFavourite });
       toast.showError(error);
     },
   }).mutate;

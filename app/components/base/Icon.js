@@ -1,7 +1,17 @@
+import { memo } from 'react';
+
 import { colors, sizes } from '../../design-system/tokens';
 
-/** `icon` is a Lucide component; `color` and `fill` name `colors` tokens. */
-export function Icon({ icon: LucideIcon, size = 20, color = 'text', fill = 'transparent' }) {
+/**
+ * `icon` is a Lucide component; `color` and `fill` name `colors` tokens.
+ * Memoized, because each path of an icon is a native view.
+ */
+export const Icon = memo(function Icon({
+  icon: LucideIcon,
+  size = 20,
+  color = 'text',
+  fill = 'transparent',
+}) {
   return (
     <LucideIcon
       aria-hidden
@@ -12,4 +22,4 @@ export function Icon({ icon: LucideIcon, size = 20, color = 'text', fill = 'tran
       style={{ flexShrink: 0 }}
     />
   );
-}
+});

@@ -9,12 +9,12 @@ import { IconButton } from '../base';
 export function FavouriteButton({ listing, style }) {
   const { t } = useTranslation();
   const requireMember = useRequireMember();
-  const setIsFavourite = useSetFavourite(listing.id);
+  const setFavourite = useSetFavourite();
   const isFavourite = listing.is_favourite;
 
   function toggleFavourite() {
     Haptics.selectionAsync();
-    requireMember(() => setIsFavourite(!isFavourite));
+    requireMember(() => setFavourite({ listingId: listing.id, isFavourite: !isFavourite }));
   }
 
   return (

@@ -13,7 +13,10 @@ import { Skeleton, SkeletonGroup } from '../feedback';
 import { FavouriteButton } from './FavouriteButton';
 import { PriceRatingTag } from './PriceRatingTag';
 
-/** Memoized, so that a live bid renders its own card only. */
+/**
+ * Memoized, so that a live bid renders its own card only. ListingList reuses a mounted card for
+ * another listing, so neither it nor its children may keep a listing's state.
+ */
 export const ListingCard = memo(function ListingCard({ listing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +46,11 @@ export const ListingCard = memo(function ListingCard({ listing }) {
         </Column>
         <Row gap="sm" wrap style={styles.tags}>
           {isActive ? (
-            <HighlightTags listing={listing} />
+            <HighlightTags
+              isInShowroom={listing.is_in_showroom}
+              priceRating={listing.price_rating}
+              hasSingleOwner={listing.owner_count === 1}
+            />
           ) : (
             <Tag isOnPhoto label={t(`explore.statuses.${listing.status}`)} />
           )}
@@ -54,19 +61,17 @@ export const ListingCard = memo(function ListingCard({ listing }) {
   );
 });
 
-function HighlightTags({ listing }) {
+const HighlightTags = memo(function HighlightTags({ isInShowroom, priceRating, hasSingleOwner }) {
   const { t } = useTranslation();
-  const rating = listing.price_rating === 'high' ? null : listing.price_rating;
+  const rating = priceRating === 'high' ? null : priceRating;
   return (
     <>
-      {listing.is_in_showroom && (
-        <Tag isOnPhoto tone="brand" icon={Sparkles} label={t('explore.showroom')} />
-      )}
+      {isInShowroom && <Tag isOnPhoto tone="brand" icon={Sparkles} label={t('explore.showroom')} />}
       <PriceRatingTag isOnPhoto rating={rating} />
-      {!rating && listing.owner_count === 1 && <Tag isOnPhoto label={t('explore.singleOwner')} />}
+      {!rating && hasSingleOwner && <Tag isOnPhoto label={t('explore.singleOwner')} />}
     </>
   );
-}
+});
 
 function BidLine({ listing }) {
   const { t } = useTranslation();

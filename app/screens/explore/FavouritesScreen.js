@@ -2,8 +2,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../components/base';
-import { ListingCard, ListingCardsSkeleton } from '../../components/explore/ListingCard';
-import { EmptyState, PagedList } from '../../components/feedback';
+import { ListingList } from '../../components/explore/ListingList';
+import { EmptyState } from '../../components/feedback';
 import { Screen } from '../../components/navigation';
 import { useFavourites } from '../../hooks/favourites';
 import { openRoute } from '../../navigation/openRoute';
@@ -13,15 +13,13 @@ export function FavouritesScreen({ navigation }) {
   const favourites = useFavourites();
   return (
     <Screen title={t('explore.favourites.title')} isScrollable={false}>
-      <PagedList
+      <ListingList
         query={favourites}
-        gap="gutter"
         header={
           favourites.data?.length > 0 && (
             <Caption align="center">{t('explore.favourites.priceDropHint')}</Caption>
           )
         }
-        skeleton={<ListingCardsSkeleton />}
         empty={
           <EmptyState
             icon={Heart}
@@ -31,7 +29,6 @@ export function FavouritesScreen({ navigation }) {
             onAction={() => openRoute(navigation, 'Explore')}
           />
         }
-        renderItem={({ item }) => <ListingCard listing={item} />}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import * as numbers from '../../../app/domain/numbers';
 import { ExploreScreen } from '../../../app/screens/explore/ExploreScreen';
@@ -19,6 +19,11 @@ async function renderExplore({ cards = [createListingCard()], next, ...options }
 
 function listSentParams() {
   return server.history.get.filter(({ url }) => url === '/listings').map(({ params }) => params);
+}
+
+/** FlashList gives each row's view its `index`. */
+function findRow(element) {
+  return element.props.index === undefined ? findRow(element.parent) : element;
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -57,6 +62,19 @@ test('a live bid renders its own card only', async () => {
 
   await screen.findByText('$ 35.000.000');
   expect(formatKm.mock.calls).toEqual([[90_000]]);
+});
+
+test('the banner follows the listing that a refresh moves to the second row', async () => {
+  const secondCard = createListingCard({ id: 'listing-2', title: 'Kia Rio 2019' });
+  const newCard = createListingCard({ id: 'listing-3', title: 'Mazda 2 2022' });
+  const { emitLiveEvent } = await renderExplore({ cards: [createListingCard(), secondCard] });
+  server.onGet('/listings').reply(200, createPage([newCard, createListingCard(), secondCard]));
+
+  emitLiveEvent({ resource: 'listings' });
+
+  await screen.findByText('Mazda 2 2022');
+  const bannerRow = findRow(screen.getByText('Un trato con menos riesgo'));
+  expect(within(bannerRow).getByText('Nissan Kicks 2021')).toBeOnTheScreen();
 });
 
 test('fast typing sends one search', async () => {
