@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
@@ -13,6 +14,11 @@ const PUSHED_STATE = {
   index: 1,
   routes: [{ name: 'PreviousScreen' }, { name: 'ScreenUnderTest' }],
 };
+
+/** Appears once the session and the query cache have loaded from storage. */
+function ReadyMarker() {
+  return useIsRestoring() ? null : <View testID="screen-ready" />;
+}
 
 /**
  * Renders one screen inside the real providers, as `user` or as a guest.
@@ -39,7 +45,7 @@ export async function renderScreen(Component, { user, params, isOnline, isPushed
         initialState={isPushed ? PUSHED_STATE : undefined}
         onUnhandledAction={recordAction}
       >
-        <View testID="screen-ready" />
+        <ReadyMarker />
         <TestStack.Navigator>
           <TestStack.Screen name="ScreenUnderTest" component={Component} initialParams={params} />
           <TestStack.Screen name="PreviousScreen" listeners={{ focus: () => navigate('goBack') }}>
@@ -49,8 +55,6 @@ export async function renderScreen(Component, { user, params, isOnline, isPushed
       </NavigationShell>
     </AppProviders>,
   );
-  // Lets the session and the query cache load from storage.
-  await act(async () => {});
   await screen.findByTestId('screen-ready');
 
   function emitLiveEvent(event) {

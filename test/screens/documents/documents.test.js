@@ -8,6 +8,7 @@ import { DocumentSetScreen } from '../../../app/screens/documents/DocumentSetScr
 import { DocumentsScreen } from '../../../app/screens/documents/DocumentsScreen';
 import { createPrivateStorage } from '../../../app/services/privateStorage';
 import { DETAILS, DOCUMENT_SET } from '../../fixtures/documents';
+import { pressButton } from '../../support/actions';
 import { createOwnListing } from '../../support/myListings';
 import { renderScreen } from '../../support/renderScreen';
 import { createErrorBody, createPage, createUser, server } from '../../support/server';
@@ -45,10 +46,6 @@ async function renderFormAt(step, options) {
 async function renderDeviceSet(Component, options) {
   await storage.setItem('document-sets', [DOCUMENT_SET]);
   return renderDocuments(Component, { params: SET_PARAMS, ...options });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('form', () => {
