@@ -17,6 +17,14 @@ async function fetchBidCount(listing) {
   return (await callApi('GET', `/listings/${listing.id}`)).bid_count;
 }
 
+function readListOffset(card) {
+  return card.evaluate((element) => {
+    let list = element;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    return list.scrollTop;
+  });
+}
+
 async function reviewBid(page, amountText) {
   await getButton(page, 'Ofertar').click();
   await getInput(page, 'Valor de tu oferta').fill(amountText);
@@ -90,6 +98,20 @@ test("a card's title stays on screen while its detail loads", async ({ page }) =
   await getCard(page, 'Renault Twingo 2001').first().click();
 
   await expect(page.getByRole('heading', { name: 'Renault Twingo 2001' })).toBeVisible();
+});
+
+test('Explore keeps its scroll offset behind a listing', async ({ page }) => {
+  await openApp(page);
+  const cards = page.getByRole('button', { name: / km · / });
+  await cards.first().hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(page.getByRole('radio', { name: 'Todos' })).not.toBeInViewport();
+  const offsetBefore = await readListOffset(cards.first());
+
+  await page.mouse.click(100, 400);
+  await getButton(page, 'Atrás').click();
+
+  expect(await readListOffset(cards.first())).toBe(offsetBefore);
 });
 
 test('filters keep only the matching listings', async ({ page }) => {

@@ -15,6 +15,11 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
 
+// `animation: 'none'` would give a covered screen `display: none`, where a FlashList measures its
+// rows as empty and loses its scroll offset.
+const INSTANT_TRANSITION = { animation: 'timing', config: { duration: 0 } };
+const INSTANT_TRANSITIONS = { open: INSTANT_TRANSITION, close: INSTANT_TRANSITION };
+
 export function RootNavigator({ areFontsReady, SignInExtras, onReady }) {
   const { user } = useSession();
   const welcomeSeen = useStoredValue(WELCOME_SEEN_KEY);
@@ -30,7 +35,7 @@ export function RootNavigator({ areFontsReady, SignInExtras, onReady }) {
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
-          ...(isMotionReduced && { animation: 'none' }),
+          ...(isMotionReduced && { transitionSpec: INSTANT_TRANSITIONS }),
         }}
       >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

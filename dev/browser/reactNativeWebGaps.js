@@ -8,8 +8,14 @@ BackHandler.addEventListener = () => ({ remove() {} });
 // Phones detach inactive tabs by default; the browser leaves them focusable.
 enableScreens();
 
+function addStyleRule(rule) {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: rule }));
+}
+
 // A browser scrolls an `overflow: hidden` element to reveal a focused child, which displaces a
 // sheet that is still opening. `clip` cannot be scrolled, like a phone's view.
-const styleElement = document.createElement('style');
-styleElement.textContent = 'div[style*="overflow: hidden"] { overflow: clip !important; }';
-document.head.append(styleElement);
+addStyleRule('div[style*="overflow: hidden"] { overflow: clip !important; }');
+
+// A phone keeps the layout of a detached screen. The browser's `display: none` would make a
+// FlashList measure its rows as empty and lose its scroll offset.
+addStyleRule('div[style*="display: none"] { display: flex !important; visibility: hidden; }');

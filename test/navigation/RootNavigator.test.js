@@ -31,7 +31,7 @@ async function renderApp() {
   const onReady = jest.fn();
   render(
     <AppProviders device={createFakeDevice({ token: 'token-1' })}>
-      <RootNavigator onReady={onReady} />
+      <RootNavigator areFontsReady onReady={onReady} />
     </AppProviders>,
   );
   await waitFor(() => expect(onReady).toHaveBeenCalled());
