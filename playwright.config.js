@@ -3,12 +3,12 @@ const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./dev/scripts/chromium');
 const { appUrl, isExternalStack } = require('./e2e/support/stack');
 
-function createScreenshotProject(width, height) {
+function createScreenshotProject(name, { width, height, fontScale }) {
   return {
-    name: `${width}x${height}`,
+    name,
     testDir: 'e2e/screenshots',
     testMatch: '*.shots.js',
-    use: { viewport: { width, height }, deviceScaleFactor: 1.5 },
+    use: { viewport: { width, height }, deviceScaleFactor: 1.5, fontScale },
   };
 }
 
@@ -38,8 +38,9 @@ module.exports = defineConfig({
       timeout: 300_000,
       workers: 1,
     },
-    createScreenshotProject(390, 844),
-    createScreenshotProject(360, 640),
+    createScreenshotProject('390x844', { width: 390, height: 844 }),
+    createScreenshotProject('360x640', { width: 360, height: 640 }),
+    createScreenshotProject('large-text', { width: 360, height: 640, fontScale: 1.3 }),
   ],
   webServer: isExternalStack
     ? undefined

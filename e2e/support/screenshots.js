@@ -13,7 +13,10 @@ export { expect };
 
 /** Adds `capture(name)`: a screenshot and an accessibility check. Console warnings fail the test. */
 export const test = baseTest.extend({
-  capture: async ({ page }, provideFixture, testInfo) => {
+  fontScale: [undefined, { option: true }],
+  capture: async ({ page, fontScale }, provideFixture, testInfo) => {
+    await page.addInitScript((scale) => (window.simulatedFontScale = scale), fontScale);
+
     const warnings = [];
     page.on('pageerror', (error) => warnings.push(error.message));
     page.on('console', (message) => {
