@@ -4,8 +4,11 @@ import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
 export function simulateFontScale(fontScale) {
   for (const component of [Text, TextInput]) {
     const { render } = component;
-    component.render = (props, ref) =>
-      render({ ...props, style: [props.style, getScaledFont(props, fontScale)] }, ref);
+    component.render = (props, ref) => {
+      const style = [props.style, getScaledFont(props, fontScale)];
+      const onLayout = props.adjustsFontSizeToFit ? shrinkFontToFit : props.onLayout;
+      return render({ ...props, style, onLayout }, ref);
+    };
   }
 
   const getDimensions = Dimensions.get;
@@ -19,4 +22,10 @@ function getScaledFont({ style, allowFontScaling = true, maxFontSizeMultiplier }
     fontSize: fontSize && fontSize * multiplier,
     lineHeight: lineHeight && lineHeight * multiplier,
   };
+}
+
+function shrinkFontToFit({ nativeEvent: { target } }) {
+  const { style, clientWidth, scrollWidth } = target;
+  if (scrollWidth <= clientWidth) return;
+  style.fontSize = `${Math.floor((parseFloat(style.fontSize) * clientWidth) / scrollWidth)}px`;
 }

@@ -1,4 +1,5 @@
 import './reactNativeWebGaps';
+import './textLayout';
 
 import { createRecordingNotifications } from '../recordingNotifications';
 import { addressBar } from './addressBar';
