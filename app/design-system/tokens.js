@@ -88,3 +88,5 @@ export const shadows = {
 };
 
 export const MAX_FONT_SCALE = 1.6;
+/** Keeps a ten-digit amount in `display` type on one line of a card at 360 points. */
+export const MAX_DISPLAY_FONT_SCALE = 1.2;

@@ -28,6 +28,7 @@ export function WelcomeHero() {
       </Row>
       <Tag
         isOnPhoto
+        allowFontScaling={false}
         tone="success"
         icon={TrendingDown}
         label={t('account.welcomeRating')}

@@ -9,7 +9,7 @@ import { useToast } from '../../context/ToastContext';
 import { answerSchema, getApprovedLoan, isDecision } from '../../domain/credit';
 import { useAnswerApplication } from '../../hooks/credit';
 import { useValidatedForm } from '../../hooks/forms';
-import { Button, Card, Notice, Row } from '../base';
+import { Button, ButtonRow, Card, Notice } from '../base';
 import { LoanTerms } from '../credit/LoanTerms';
 import { ConfirmSheet } from '../feedback';
 import { DiscardChangesGuard } from '../forms';
@@ -85,7 +85,7 @@ export function ApplicationReview({ response, onRefresh }) {
           />
         </Notice>
       )}
-      <Row gap="sm" align="stretch">
+      <ButtonRow>
         {!isMine && (
           <Button
             variant="secondary"
@@ -100,7 +100,7 @@ export function ApplicationReview({ response, onRefresh }) {
           isLoading={form.isSubmitting}
           onPress={submitAnswer}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../design-system/tokens';
+import { IsSizedByLabelContext } from './ButtonRow';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -26,6 +28,7 @@ export function Button({
   style,
   ...props
 }) {
+  const isSizedByLabel = use(IsSizedByLabelContext);
   const isLink = variant === 'link';
   const labelColor = isDisabled ? 'secondaryText' : LABEL_COLORS[variant];
   return (
@@ -37,7 +40,7 @@ export function Button({
         isCompact && styles.compact,
         styles[variant],
         isDisabled && !isLink && styles.disabled,
-        { flex },
+        isSizedByLabel ? styles.sizedByLabel : { flex },
         style,
       ]}
       {...props}
@@ -73,6 +76,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  sizedByLabel: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   primary: { backgroundColor: colors.brand },
   secondary: { backgroundColor: colors.surfaceVariant },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.inputBorder },

@@ -1,16 +1,22 @@
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../../design-system/largeText';
+import { spacing } from '../../design-system/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** A label with its value at the right. `isTotal` sets both larger. */
+/**
+ * A label with its value at the right. `isTotal` sets both larger. With large text, a long value
+ * goes under its label, so that an amount or a VIN is not split.
+ */
 export function DetailRow({ label, value, color = 'text', isTotal = false }) {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row align="flex-start" justify="space-between">
+    <Row gap={null} align="flex-start" wrap={hasLargeText} style={styles.row}>
       <Text
         variant={isTotal ? 'bodyMedium' : 'caption'}
         color={isTotal ? 'text' : 'secondaryText'}
-        flex={1}
+        style={hasLargeText ? styles.largeLabel : styles.label}
       >
         {label}
       </Text>
@@ -18,7 +24,7 @@ export function DetailRow({ label, value, color = 'text', isTotal = false }) {
         variant={isTotal ? 'bodyStrong' : 'captionStrong'}
         color={color}
         align="right"
-        style={styles.value}
+        style={hasLargeText ? styles.largeValue : styles.value}
       >
         {value}
       </Text>
@@ -26,4 +32,10 @@ export function DetailRow({ label, value, color = 'text', isTotal = false }) {
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '62%' } });
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.md },
+  label: { flex: 1 },
+  value: { maxWidth: '62%' },
+  largeLabel: { flexBasis: '40%', flexGrow: 1 },
+  largeValue: { marginLeft: 'auto' },
+});

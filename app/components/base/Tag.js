@@ -6,13 +6,18 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 /** A status label. `isOnPhoto` gives it a white ground. */
-export function Tag({ label, icon, tone = 'neutral', isOnPhoto = false, style }) {
+export function Tag({ label, icon, tone = 'neutral', isOnPhoto = false, allowFontScaling, style }) {
   const { foreground, background } = tones[tone];
   const backgroundColor = isOnPhoto ? colors.surface : colors[background];
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor }, style]}>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text variant="tag" color={foreground} style={styles.label}>
+      <Text
+        variant="tag"
+        color={foreground}
+        allowFontScaling={allowFontScaling}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

@@ -1,5 +1,6 @@
 export { Avatar } from './Avatar';
 export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { DetailRow } from './DetailRow';

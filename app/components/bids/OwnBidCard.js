@@ -4,7 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { getBidBlocker } from '../../domain/bidding';
 import { formatPesos } from '../../domain/money';
 import { formatTimeAgo } from '../../i18n/dates';
-import { Button, Caption, Card, Column, DetailRow, Divider, Row, Tag, Touchable } from '../base';
+import {
+  Button,
+  ButtonRow,
+  Caption,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  Tag,
+  Touchable,
+} from '../base';
 import { VehicleRow } from '../listings/VehicleRow';
 
 const STATUS_TONES = {
@@ -57,7 +67,7 @@ export function OwnBidCard({ bid, onBidAgain, onWithdraw }) {
         />
       )}
       {(isOpen || canBidAgain) && (
-        <Row gap="sm">
+        <ButtonRow>
           {isOpen && (
             <Button
               isCompact
@@ -76,7 +86,7 @@ export function OwnBidCard({ bid, onBidAgain, onWithdraw }) {
               onPress={onBidAgain}
             />
           )}
-        </Row>
+        </ButtonRow>
       )}
     </Card>
   );

@@ -5,7 +5,7 @@ import { spacing } from '../../design-system/tokens';
 import { formatPesos } from '../../domain/money';
 import { formatPercent } from '../../domain/numbers';
 import { formatTimeAgo } from '../../i18n/dates';
-import { Avatar, Button, Caption, Card, Column, Row, Tag, Text } from '../base';
+import { Avatar, Button, ButtonRow, Caption, Card, Column, Row, Tag, Text } from '../base';
 import { IntroductionButton } from '../introductions/IntroductionButton';
 import { IntroductionStatusTag } from '../introductions/IntroductionStatusTag';
 
@@ -31,7 +31,7 @@ export function InboxBidCard({ bid, askingPrice, onAccept, onDecline }) {
         </Column>
       </Row>
       {isOpen && (
-        <Row gap="sm">
+        <ButtonRow>
           <Button
             variant="secondary"
             isCompact
@@ -46,7 +46,7 @@ export function InboxBidCard({ bid, askingPrice, onAccept, onDecline }) {
             label={t('deals.inbox.accept')}
             onPress={onAccept}
           />
-        </Row>
+        </ButtonRow>
       )}
       {bid.status === 'accepted' && (
         <IntroductionButton

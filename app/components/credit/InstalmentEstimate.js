@@ -18,7 +18,7 @@ export function InstalmentEstimate({ price }) {
 
   return (
     <Column>
-      <Row gap="sm" style={styles.instalment}>
+      <Row gap="sm">
         <Text variant="label" flex={1}>
           {t('credit.estimate.instalment', { amount: formatPesos(calculateInstalment(loan)) })}
         </Text>
@@ -29,6 +29,7 @@ export function InstalmentEstimate({ price }) {
           onPress={() =>
             openRoute(navigation, 'Credit', { section: 'simulator', vehiclePrice: price })
           }
+          style={styles.link}
         />
       </Row>
       <Caption>
@@ -43,4 +44,4 @@ export function InstalmentEstimate({ price }) {
 }
 
 // The link's touch target is taller than its text.
-const styles = StyleSheet.create({ instalment: { marginVertical: -spacing.md + 2 } });
+const styles = StyleSheet.create({ link: { marginVertical: -spacing.md + 2 } });

@@ -4,11 +4,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
+import { useHasLargeText } from '../../design-system/largeText';
 import { buildEmailUrl, buildPhoneUrl } from '../../domain/contactLinks';
 import { getApprovedLoan, getDisplayStatus } from '../../domain/credit';
 import { formatPhone } from '../../domain/identity';
 import { useOpenLink } from '../../hooks/links';
-import { Avatar, Button, Card, Column, Row, Tag, Text } from '../base';
+import { Avatar, Button, ButtonRow, Card, Column, Row, Tag, Text } from '../base';
 import { ChooseApprovalButton } from './ChooseApprovalButton';
 import { LoanTerms } from './LoanTerms';
 import { MessageBox, ReplyHistory } from './MessageBox';
@@ -25,17 +26,11 @@ export function LenderResponseCard({ response, isFirst, hasLowestRate }) {
 
   return (
     <Card role="group" aria-label={response.lender.name} isSelected={response.is_chosen}>
-      <Row>
-        <Avatar name={response.lender.name} isFirm />
-        <Text variant="bodyStrong" flex={1}>
-          {response.lender.name}
-        </Text>
-        <ResponseStatusTag status={status} />
-      </Row>
+      <LenderHeading name={response.lender.name} status={status} />
       {response.status === 'approved' && (
         <Column>
           <LoanTerms loan={getApprovedLoan(response)} />
-          <Row justify="space-between" wrap gap={null}>
+          <Row justify="space-between" wrap gap="xs">
             <Button
               variant="link"
               isCompact
@@ -61,15 +56,29 @@ export function LenderResponseCard({ response, isFirst, hasLowestRate }) {
         />
       )}
       {isActive && (
-        <Row gap="sm" align="stretch">
+        <ButtonRow>
           {Boolean(response.advisor_name) && <ContactButton response={response} />}
           {response.can_be_chosen && (
             <ChooseApprovalButton response={response} variant={actionVariant} />
           )}
           {status === 'needsInfo' && <ReplyButton response={response} variant={actionVariant} />}
-        </Row>
+        </ButtonRow>
       )}
     </Card>
+  );
+}
+
+function LenderHeading({ name, status }) {
+  const hasLargeText = useHasLargeText();
+  return (
+    <Row>
+      <Avatar name={name} isFirm />
+      <Column flex={1} gap="xs" align="flex-start">
+        <Text variant="bodyStrong">{name}</Text>
+        {hasLargeText && <ResponseStatusTag status={status} />}
+      </Column>
+      {!hasLargeText && <ResponseStatusTag status={status} />}
+    </Row>
   );
 }
 

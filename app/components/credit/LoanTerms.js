@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../design-system/tokens';
 import {
   calculateEffectiveAnnualRate,
   calculateInstalment,
@@ -24,7 +22,7 @@ export function LoanTerms({ loan }) {
 
   return (
     <Column gap="sm">
-      <Row gap={null} justify="space-between" wrap style={styles.headlines}>
+      <Row gap="sm" justify="space-between" wrap>
         {Object.entries(headlines).map(([name, value]) => (
           <Column key={name}>
             <Caption>{t(`credit.${name}`)}</Caption>
@@ -42,5 +40,3 @@ export function LoanTerms({ loan }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ headlines: { columnGap: spacing.sm } });

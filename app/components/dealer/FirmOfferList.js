@@ -7,7 +7,7 @@ import { useToast } from '../../context/ToastContext';
 import { formatPesos } from '../../domain/money';
 import { useFirmOffers, useOpenListings, useWithdrawDealerOffer } from '../../hooks/dealerOffers';
 import { formatTimeAgo } from '../../i18n/dates';
-import { Button, Caption, Card, Column, Divider, Row, Text } from '../base';
+import { Button, ButtonRow, Caption, Card, Column, Divider, Row, Text } from '../base';
 import { ConfirmSheet, EmptyState, PagedList } from '../feedback';
 import { IntroductionButton } from '../introductions/IntroductionButton';
 import { VehicleLink } from '../listings/VehicleLink';
@@ -104,7 +104,7 @@ function FirmOfferCard({ offer, canRepeat, onRevise, onWithdraw }) {
         </Caption>
       </Column>
       {offer.status === 'open' && (
-        <Row gap="sm">
+        <ButtonRow>
           <Button
             isCompact
             variant="secondary"
@@ -118,7 +118,7 @@ function FirmOfferCard({ offer, canRepeat, onRevise, onWithdraw }) {
             label={t('dealer.tab.revise')}
             onPress={onRevise}
           />
-        </Row>
+        </ButtonRow>
       )}
       {canRepeat && (
         <Button

@@ -8,7 +8,7 @@ import { colors, radii, spacing } from '../../design-system/tokens';
 import { STEPS } from '../../domain/documents/schemas';
 import { getPlateVehicleType } from '../../domain/plate';
 import { useDocumentDraft } from '../../hooks/documents';
-import { Button, Caption, Card, Column, Heading, PlateBadge, Row, Text } from '../base';
+import { Button, ButtonRow, Caption, Card, Column, Heading, PlateBadge, Row, Text } from '../base';
 import { ConfirmSheet } from '../feedback';
 import { PageThumbnail } from './PageThumbnail';
 
@@ -61,7 +61,7 @@ function DraftCard({ draft, onResume, onDiscard }) {
         </Column>
         <PlateBadge plate={draft.values.plate} />
       </Row>
-      <Row gap="sm">
+      <ButtonRow>
         <Button
           flex={1}
           variant="secondary"
@@ -69,7 +69,7 @@ function DraftCard({ draft, onResume, onDiscard }) {
           onPress={() => setIsConfirming(true)}
         />
         <Button flex={1} label={t('common.continue')} onPress={onResume} />
-      </Row>
+      </ButtonRow>
       {isConfirming && (
         <ConfirmSheet
           isDestructive

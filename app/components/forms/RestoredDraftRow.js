@@ -12,7 +12,9 @@ export function RestoredDraftRow({ form }) {
   return (
     <Row gap="sm" style={styles.row}>
       <Icon icon={RotateCcwClock} size={18} color="secondaryText" />
-      <Caption flex={1}>{t('common.draftRestored')}</Caption>
+      <Caption flex={1} style={styles.label}>
+        {t('common.draftRestored')}
+      </Caption>
       <Button variant="link" isCompact label={t('common.discard')} onPress={form.discardEdits} />
     </Row>
   );
@@ -24,4 +26,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
+  label: { paddingVertical: spacing.xs },
 });

@@ -27,7 +27,9 @@ export function ContactButtons({ party, vehicleTitle }) {
       {channels.map(({ name, icon, url }) => (
         <Touchable key={name} style={styles.button} onPress={() => openLink(url)}>
           <Icon icon={icon} />
-          <Text variant="tag">{t(`deals.introduction.channels.${name}`)}</Text>
+          <Text variant="tag" numberOfLines={1} adjustsFontSizeToFit>
+            {t(`deals.introduction.channels.${name}`)}
+          </Text>
         </Touchable>
       ))}
     </Row>

@@ -8,12 +8,14 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../../design-system/largeText';
 import { spacing } from '../../design-system/tokens';
 import { formatWholeNumber } from '../../domain/numbers';
 import { Caption, Card, Column, Icon, Text } from '../base';
 
 export function SpecsCard({ listing }) {
   const { t } = useTranslation();
+  const width = useHasLargeText() ? '50%' : '33.3%';
   const specs = [
     { name: 'km', icon: Gauge, value: formatWholeNumber(listing.km) },
     { name: 'transmission', icon: Cog, value: t(`common.transmissions.${listing.transmission}`) },
@@ -30,7 +32,7 @@ export function SpecsCard({ listing }) {
   return (
     <Card gap={null} style={styles.card}>
       {specs.map(({ name, icon, value, count }) => (
-        <Column key={name} accessible align="center" style={styles.spec}>
+        <Column key={name} accessible align="center" style={{ width }}>
           <Icon icon={icon} color="secondaryText" />
           <Text variant="captionStrong" align="center" style={styles.value}>
             {value}
@@ -44,6 +46,5 @@ export function SpecsCard({ listing }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingHorizontal: 0 },
-  spec: { width: '33.3%' },
   value: { marginTop: spacing.xs },
 });

@@ -36,7 +36,7 @@ export function TabHeader({ title, leading, trailing }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingHorizontal: spacing.sm },
+  header: { minHeight: 56, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   trailing: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },
   tabHeader: { minHeight: 64, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../context/ToastContext';
 import { useApprovePartnerApplication, useRejectPartnerApplication } from '../../hooks/partners';
-import { Button, Row } from '../base';
+import { Button, ButtonRow } from '../base';
 import { ConfirmSheet } from '../feedback';
 import { MessageSheet } from '../forms/MessageSheet';
 
@@ -27,7 +27,7 @@ export function ApplicationActions({ application }) {
   }
 
   return (
-    <Row gap="sm">
+    <ButtonRow>
       <Button
         label={t('moderation.application.reject')}
         variant="secondary"
@@ -62,6 +62,6 @@ export function ApplicationActions({ application }) {
           onClose={closeSheet}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }

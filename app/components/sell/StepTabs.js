@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../../design-system/largeText';
 import { colors, sizes, spacing } from '../../design-system/tokens';
 import { STEPS } from '../../domain/listingForm';
 import { Row, Text, Touchable } from '../base';
@@ -8,8 +9,9 @@ import { Row, Text, Touchable } from '../base';
 /** Sizes each tab by its label, so that all five show at 360 points. */
 export function StepTabs({ selectedStep, onSelect }) {
   const { t } = useTranslation();
+  const paddingHorizontal = useHasLargeText() ? 0 : spacing.gutter;
   return (
-    <Row role="tablist" gap={null} wrap style={styles.bar}>
+    <Row role="tablist" gap={null} wrap style={[styles.bar, { paddingHorizontal }]}>
       {STEPS.map((step) => (
         <Touchable
           key={step}
@@ -28,10 +30,11 @@ export function StepTabs({ selectedStep, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  bar: { paddingBottom: spacing.md },
   tab: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,

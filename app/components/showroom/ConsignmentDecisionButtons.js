@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row } from '../base';
+import { Button, ButtonRow } from '../base';
 
 /** A card's two `decisions`. With `isHighlighted` the second is the screen's main action. */
 export function ConsignmentDecisionButtons({ decisions, isHighlighted = false, onSelect }) {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" align="stretch">
+    <ButtonRow>
       {decisions.map((decision, index) => (
         <Button
           key={decision}
@@ -17,6 +17,6 @@ export function ConsignmentDecisionButtons({ decisions, isHighlighted = false, o
           onPress={() => onSelect(decision)}
         />
       ))}
-    </Row>
+    </ButtonRow>
   );
 }

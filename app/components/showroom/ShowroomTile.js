@@ -16,7 +16,9 @@ export function ShowroomTile({ listing }) {
       onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
     >
       <Photo url={listing.thumbnail_url} style={styles.photo} />
-      <Text variant="bodyStrong">{formatPesos(listing.asking_price)}</Text>
+      <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
+        {formatPesos(listing.asking_price)}
+      </Text>
       <Text variant="label">{listing.title}</Text>
       <Caption>{`${formatKm(listing.km)} · ${listing.city_name}`}</Caption>
     </Touchable>

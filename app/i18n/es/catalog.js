@@ -136,7 +136,7 @@ export const catalog = {
   aliasesHint: 'Como aparece en los archivos de precios. Sepáralos con comas.',
   firstYear: 'Primer año',
   lastYear: 'Último año',
-  stillSold: 'Aún se vende',
+  stillSold: 'Actual',
   sinceYear: 'Desde {{firstYear}}',
 
   pricesTitle: 'Precios de referencia',

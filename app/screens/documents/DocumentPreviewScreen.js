@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row } from '../../components/base';
+import { Button, ButtonRow } from '../../components/base';
 import { DocumentSetView } from '../../components/documents/DocumentSetView';
 import { Screen } from '../../components/navigation';
 import { useDevice } from '../../context/DeviceContext';
@@ -36,7 +36,7 @@ function DocumentPreview({ documentSet, kind }) {
       offlineMessage={t('documents.offlineSets')}
       isScrollable={false}
       footer={
-        <Row gap="sm">
+        <ButtonRow>
           <Button
             flex={1}
             variant="secondary"
@@ -52,7 +52,7 @@ function DocumentPreview({ documentSet, kind }) {
             isLoading={sharing.isPending}
             onPress={() => sharing.mutate(kind)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <HtmlPreview html={html} title={title} />

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  ButtonRow,
   Caption,
   Card,
   ListGroup,
   ListRow,
   Notice,
-  Row,
   Text,
 } from '../../components/base';
 import { QueryView } from '../../components/feedback';
@@ -78,7 +78,7 @@ export function OperatorReportScreen({ route }) {
 function DecisionButtons({ listing, onSelect }) {
   const { t } = useTranslation();
   return (
-    <Row gap="sm">
+    <ButtonRow>
       <Button
         label={t('moderation.decisions.dismiss.action')}
         variant="secondary"
@@ -93,7 +93,7 @@ function DecisionButtons({ listing, onSelect }) {
           onPress={() => onSelect('takeDown')}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -2,8 +2,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Scale from 'lucide-react-native/icons/scale';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../../design-system/largeText';
 import { spacing } from '../../../design-system/tokens';
 import { formatPesos } from '../../../domain/money';
 import { PRICE_BANDS } from '../../../domain/valuation';
@@ -15,6 +16,7 @@ const BAND_ICONS = { fast: Zap, balanced: Scale, patient: Hourglass };
 /** The three suggested prices. With `onSelect` they are a choice. */
 export function PriceBands({ prices, selectedBand, onSelect }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap="md" role={onSelect && 'radiogroup'} aria-label={onSelect && t('sell.guide.title')}>
       {PRICE_BANDS.map((band) => (
@@ -30,10 +32,10 @@ export function PriceBands({ prices, selectedBand, onSelect }) {
           <Row>
             <IconWell icon={BAND_ICONS[band]} />
             <Column flex={1}>
-              <Row justify="space-between" wrap style={styles.bandTitle}>
+              <View style={!hasLargeText && styles.titleRow}>
                 <Text variant="bodyStrong">{t(`sell.guide.${band}`)}</Text>
                 <Text variant="subheading">{formatPesos(prices[band])}</Text>
-              </Row>
+              </View>
               <Caption>{t(`sell.guide.${band}Hint`)}</Caption>
             </Column>
           </Row>
@@ -61,4 +63,12 @@ export function PriceBandsSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ bandTitle: { rowGap: 0, columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
