@@ -61,13 +61,15 @@ for (const { name, login, path, api } of LIST_SCREENS) {
 
 test('Dealer tab', async ({ page, capture }) => {
   await openAs(page, 'dealer', '/dealer');
-  await getButton(page, 'Ofertar').first().click();
+  // Named, because a parallel test can add a vehicle above it.
+  const vehicleCard = page.getByTestId('card').filter({ hasText: 'Mazda 3 2021' });
+  await getButton(vehicleCard, 'Ofertar').click();
   await getButton(page, 'Enviar oferta').click();
   await capture('dealer-offer-sheet-errors');
   await getInput(page, 'Valor de la oferta').fill('780.000.000');
   await capture('dealer-offer-sheet-warning');
   await closeSheet(page);
-  await getButton(page, 'Ofertar').first().click();
+  await getButton(vehicleCard, 'Ofertar').click();
   await expect(getInput(page, 'Valor de la oferta')).toHaveValue(/780\.000\.000/);
   await capture('dealer-offer-sheet-restored');
   await closeSheet(page);

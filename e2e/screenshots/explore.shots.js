@@ -140,6 +140,8 @@ test('long name and ten-digit price', async ({ page, capture }) => {
   await capture('explore-detail-long');
   await getButton(page, 'Bid').click();
   await capture('explore-bid-long');
+  await getButton(page, 'Review bid').click();
+  await capture('explore-bid-confirm-long');
 });
 
 test('listing detail variants', async ({ page, capture }) => {
