@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../design-system/largeText';
 import { spacing } from '../../design-system/tokens';
 import { formatPesos } from '../../domain/money';
 import { formatKm } from '../../domain/numbers';
@@ -35,12 +36,7 @@ export const ListingCard = memo(function ListingCard({ listing }) {
       >
         <Photo url={listing.thumbnail_url} style={[styles.photo, !isActive && styles.inactive]} />
         <Column style={styles.text}>
-          <Row align="flex-start">
-            <Text variant="bodyStrong" flex={1} numberOfLines={2}>
-              {listing.title}
-            </Text>
-            <Text variant="subheading">{formatPesos(listing.asking_price)}</Text>
-          </Row>
+          <TitleAndPrice listing={listing} />
           <Caption>{details.join(' · ')}</Caption>
           {isActive && <BidLine listing={listing} />}
         </Column>
@@ -60,6 +56,19 @@ export const ListingCard = memo(function ListingCard({ listing }) {
     </View>
   );
 });
+
+function TitleAndPrice({ listing }) {
+  const hasLargeText = useHasLargeText();
+  const Layout = hasLargeText ? Column : Row;
+  return (
+    <Layout align="flex-start">
+      <Text variant="bodyStrong" flex={hasLargeText ? undefined : 1} numberOfLines={2}>
+        {listing.title}
+      </Text>
+      <Text variant="subheading">{formatPesos(listing.asking_price)}</Text>
+    </Layout>
+  );
+}
 
 const HighlightTags = memo(function HighlightTags({ isInShowroom, priceRating, hasSingleOwner }) {
   const { t } = useTranslation();

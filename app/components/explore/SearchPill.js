@@ -5,6 +5,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../../design-system/largeText';
 import { colors, radii, shadows, spacing } from '../../design-system/tokens';
 import { Caption, Column, Icon, IconButton, Row } from '../base';
 import { BareInput } from '../forms';
@@ -14,6 +15,7 @@ const MAX_SEARCH_LENGTH = 80;
 export function SearchPill({ value, onChangeText, filterCount, onOpenFilters }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
+  const hasLargeText = useHasLargeText();
   const hasFilters = filterCount > 0;
   return (
     <Row gap={null} style={styles.pill}>
@@ -24,7 +26,7 @@ export function SearchPill({ value, onChangeText, filterCount, onOpenFilters }) 
             ref={inputRef}
             variant="bodyStrong"
             aria-label={t('common.search')}
-            placeholder={t('explore.searchPlaceholder')}
+            placeholder={t(hasLargeText ? 'common.search' : 'explore.searchPlaceholder')}
             placeholderTextColor={colors.text}
             value={value}
             onChangeText={onChangeText}
@@ -32,7 +34,9 @@ export function SearchPill({ value, onChangeText, filterCount, onOpenFilters }) 
             autoCorrect={false}
             enterKeyHint="search"
           />
-          {value === '' && <Caption numberOfLines={1}>{t('explore.searchHint')}</Caption>}
+          {value === '' && !hasLargeText && (
+            <Caption numberOfLines={1}>{t('explore.searchHint')}</Caption>
+          )}
         </Column>
       </Pressable>
       {value !== '' && (

@@ -2,7 +2,8 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { colors, MAX_FONT_SCALE, typography } from '../../design-system/tokens';
+import { getMaxFontScale } from '../../design-system/largeText';
+import { colors, typography } from '../../design-system/tokens';
 import { IsInSheetContext } from '../feedback/Sheet';
 
 /** A text input with no frame. Inside a sheet it keeps the sheet above the keyboard. */
@@ -12,7 +13,7 @@ export function BareInput({ variant = 'body', style, ...props }) {
   const { lineHeight, ...font } = typography[variant];
   return (
     <NativeInput
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.placeholder}
       cursorColor={colors.brand}
       style={[font, styles.input, props.multiline && { lineHeight }, style]}
