@@ -1,5 +1,7 @@
 """Re-encodes an uploaded image into the two sizes that are served."""
 
+import math
+import threading
 from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
@@ -22,6 +24,9 @@ THUMBNAIL_MAX_FILE_SIZE = 50_000
 # (longest edge, WebP quality), best first. The last one fits even random noise.
 THUMBNAIL_ENCODINGS = ((800, 62), (800, 42), (640, 42), (480, 36), (320, 30))
 
+# A photo takes tens of megabytes while it is decoded, so a process decodes one at a time.
+_decoder_lock = threading.Lock()
+
 
 @dataclass(frozen=True)
 class EncodedPhoto:
@@ -33,11 +38,12 @@ def encode_photo(file: File[bytes]) -> EncodedPhoto:
     """Return both sizes upright and without metadata, or raise 400."""
     if file.size > MAX_FILE_SIZE:
         raise _build_error("photo_too_large", f"file must be at most {MAX_FILE_SIZE} bytes.")
-    image = _decode_image(file)
-    return EncodedPhoto(
-        full_jpeg=_encode_image(image, "JPEG", quality=FULL_QUALITY),
-        thumbnail_webp=_encode_thumbnail(image),
-    )
+    with _decoder_lock:
+        image = _decode_image(file)
+        return EncodedPhoto(
+            full_jpeg=_encode_image(image, "JPEG", quality=FULL_QUALITY),
+            thumbnail_webp=_encode_thumbnail(image),
+        )
 
 
 def _decode_image(file: File[bytes]) -> Image.Image:
@@ -48,7 +54,9 @@ def _decode_image(file: File[bytes]) -> Image.Image:
         with Image.open(file, formats=DECODER_NAMES) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise too_many_pixels
-            # A reducing gap of 1 lets the JPEG decoder skip the detail that the resize drops.
+            # The JPEG decoder skips the detail that the resize drops. It needs the fitted size.
+            scale = FULL_EDGE / max(image.size)
+            image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
             image.thumbnail((FULL_EDGE, FULL_EDGE), reducing_gap=1)
             canvas = _convert_to_rgb(image)
             # exif_transpose re-encodes every tag and raises on a mistyped one, so it gets only one.

@@ -101,6 +101,16 @@ def test_large_photo_is_reduced_to_both_sizes(upload_photo):
     assert open_stored_image("thumbnail").size == (800, 600)
 
 
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [((3001, 4001), (1200, 1600)), ((8000, 2), (1600, 1)), ((3199, 2399), (1600, 1200))],
+)
+def test_jpeg_of_any_shape_keeps_the_full_edge(upload_photo, size, expected_size):
+    upload_photo(encode_image(Image.new("RGB", size)))
+
+    assert open_stored_image("image").size == expected_size
+
+
 def test_thumbnail_of_random_noise_is_under_50_kb(upload_photo):
     noise = Image.frombytes("RGB", (800, 800), random.Random(1).randbytes(800 * 800 * 3))
 
