@@ -1,6 +1,5 @@
 """Re-encodes an uploaded image into the two sizes that are served."""
 
-import math
 import threading
 from dataclasses import dataclass
 from io import BytesIO
@@ -54,11 +53,10 @@ def _decode_image(file: File[bytes]) -> Image.Image:
         with Image.open(file, formats=DECODER_NAMES) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise too_many_pixels
-            # The JPEG decoder skips the detail that the resize drops. It needs the fitted size.
-            scale = FULL_EDGE / max(image.size)
-            image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
-            image.thumbnail((FULL_EDGE, FULL_EDGE), reducing_gap=1)
-            canvas = _convert_to_rgb(image)
+            size = _fit_size(image.size, FULL_EDGE)
+            # The JPEG decoder skips the detail that the resize drops.
+            image.draft(None, size)
+            canvas = _convert_to_rgb(image.resize(size, reducing_gap=1))
             # exif_transpose re-encodes every tag and raises on a mistyped one, so it gets only one.
             canvas.getexif()[ORIENTATION_TAG] = image.getexif().get(ORIENTATION_TAG)
             return ImageOps.exif_transpose(canvas)
@@ -66,6 +64,13 @@ def _decode_image(file: File[bytes]) -> Image.Image:
         raise too_many_pixels from None
     except (OSError, SyntaxError, ValueError):
         raise _build_error("invalid_image", "file is not a JPEG, PNG or WebP image.") from None
+
+
+def _fit_size(size: tuple[int, int], max_edge: int) -> tuple[int, int]:
+    """Shrink `size` to `max_edge`. Pillow's `thumbnail` can round a thin image's side to 0."""
+    scale = min(1, max_edge / max(size))
+    width, height = (max(1, round(side * scale)) for side in size)
+    return width, height
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
@@ -77,9 +82,8 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
 
 
 def _encode_thumbnail(image: Image.Image) -> bytes:
-    thumbnail = image.copy()
     for edge, quality in THUMBNAIL_ENCODINGS:
-        thumbnail.thumbnail((edge, edge))
+        thumbnail = image.resize(_fit_size(image.size, edge))
         content = _encode_image(thumbnail, "WEBP", quality=quality, method=2)
         if len(content) < THUMBNAIL_MAX_FILE_SIZE:
             break
