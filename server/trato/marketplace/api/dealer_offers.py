@@ -37,7 +37,7 @@ class DealerOptInSerializer(serializers.Serializer[Listing]):
 
 class ReceivedDealerOfferSerializer(dealer_staff.DealerOfferSerializer):
     partner_name = serializers.CharField(source="partner.name")
-    introduction_id = serializers.UUIDField(source="introduction.id", allow_null=True)
+    introduction_id = serializers.UUIDField(allow_null=True)
 
 
 class DealerOptInView(APIView):

@@ -5,7 +5,7 @@ from django.db.models.functions import JSONObject
 from django.utils import timezone
 
 from trato.accounts.models import User
-from trato.marketplace.models import DealerOffer, Listing
+from trato.marketplace.models import DealerOffer, Introduction, Listing
 from trato.marketplace.models.listing import (
     DEALER_OFFER_DELAY,
     FOR_SALE_STATUSES,
@@ -30,9 +30,11 @@ def list_received_offers(listing: Listing) -> QuerySet[DealerOffer]:
     newer_offers = listing.dealer_offers.filter(
         partner=OuterRef("partner"), created_at__gt=OuterRef("created_at")
     )
+    introductions = Introduction.objects.filter(dealer_offer=OuterRef("id"))
     return (
         listing.dealer_offers.exclude(Exists(newer_offers))
-        .select_related("partner", "introduction")
+        .select_related("partner")
+        .annotate(introduction_id=Subquery(introductions.values("id")))
         .order_by("-amount")
     )
 
