@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
@@ -38,8 +40,16 @@ async def send_hello(socket, *, token=None, listings=()):
 
 
 async def report_event_loss(listing):
-    topic = get_listing_topic(listing.id)
-    await get_channel_layer().group_send(topic, {"type": "handle.event_loss"})
+    """Publish from another event loop, as the server does.
+
+    A connection opened on the sockets' loop would count as a reconnection and close them all.
+    """
+
+    async def send_report():
+        topic = get_listing_topic(listing.id)
+        await get_channel_layer().group_send(topic, {"type": "handle.event_loss"})
+
+    await asyncio.to_thread(asyncio.run, send_report())
 
 
 async def test_guest_gets_a_watched_listings_bid_with_no_identity(open_socket):
