@@ -111,6 +111,8 @@ def test_reconnected_socket_gets_the_next_bid_after_a_redis_restart(deployment):
     deployment.start_processes("http", "live")
     old_socket = watch_listing(deployment, listing)
     place_bid(deployment, listing, UserFactory(), 20_000_000)
+    # An event still in flight would be dropped, and its loss report would close the new socket.
+    receive_json(old_socket)
     deployment.redis.stop()
     deployment.redis.start()
     receive_close_code(old_socket)
